@@ -1,0 +1,5 @@
+export const dateText = {
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  yesterday: 'Yesterday',
+} as const;
