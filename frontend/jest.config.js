@@ -1,0 +1,52 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  'standard-navigation',
+  'react-redux',
+  '@reduxjs/toolkit',
+  'immer',
+  '@shopify/flash-list',
+];
+
+function createNativeProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: [
+      '<rootDir>/src/**/*.test.tsx',
+      '<rootDir>/src/device/native/*.test.ts',
+    ],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/setupNativeTests.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    moduleNameMapper: {
+      // expo-router's test library installs this mock, which lacks useComposedEventHandler.
+      '^react-native-reanimated/mock$':
+        require.resolve('react-native-reanimated'),
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
+  };
+}
+
+/** @type {import('jest').Config} */
+module.exports = {
+  // The first test of a run also transforms React Native.
+  testTimeout: 180_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testMatch: ['<rootDir>/src/**/*.test.ts'],
+      testPathIgnorePatterns: ['/device/native/'],
+      transform: {
+        '\\.tsx?$': ['babel-jest', { presets: ['babel-preset-expo'] }],
+      },
+    },
+    createNativeProject('ios'),
+    createNativeProject('android'),
+  ],
+};
