@@ -1,0 +1,33 @@
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import compression from 'compression';
+import helmet from 'helmet';
+import { ApiExceptionFilter } from './common/errors/api-exception.filter.js';
+import { validationPipe } from './common/validation/validation.pipe.js';
+import { AppConfig } from './config/app-config.js';
+import {
+  logRequest,
+  REQUEST_ID_HEADER,
+} from './logging/request-logging.middleware.js';
+
+const MAX_JSON_BODY_SIZE = '1mb';
+const CORS_MAX_AGE_SECONDS = 7200;
+
+/** The HTTP pipeline, shared by the production entry point and the tests. */
+export function configureApp(app: NestExpressApplication): void {
+  const config = app.get(AppConfig);
+
+  app.set('trust proxy', config.trustedProxyCount);
+  app.use(logRequest);
+  app.use(helmet());
+  if (config.corsOrigins.length > 0) {
+    app.enableCors({
+      origin: config.corsOrigins,
+      exposedHeaders: ['ETag', 'Date', 'Retry-After', REQUEST_ID_HEADER],
+      maxAge: CORS_MAX_AGE_SECONDS,
+    });
+  }
+  app.use(compression());
+  app.useBodyParser('json', { limit: MAX_JSON_BODY_SIZE });
+  app.useGlobalPipes(validationPipe);
+  app.useGlobalFilters(new ApiExceptionFilter());
+}

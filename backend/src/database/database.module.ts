@@ -1,0 +1,18 @@
+import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { AppConfig } from '../config/app-config.js';
+import { createDataSourceOptions } from './data-source-options.js';
+
+@Module({
+  imports: [
+    TypeOrmModule.forRootAsync({
+      inject: [AppConfig],
+      useFactory: (config: AppConfig) => ({
+        ...createDataSourceOptions(config.databaseUrl, config.databasePoolSize),
+        // Fail at start with the cause; restarting is the process manager's job.
+        toRetry: () => false,
+      }),
+    }),
+  ],
+})
+export class DatabaseModule {}
