@@ -1,0 +1,72 @@
+import { distance as calculateEditDistance } from 'fastest-levenshtein';
+import {
+  isTradeWord,
+  listNameWords,
+  removePluralSuffix,
+} from './storeNameWords';
+
+/** Anything shorter is treated as initials, which must match exactly. */
+const MIN_WORD_LENGTH = 3;
+const MIN_LENGTH_FOR_ONE_EDIT = 5;
+const MIN_LENGTH_FOR_TWO_EDITS = 10;
+
+/** Maps the usual Latin spellings of one Indian name to one key: Lakshmi, Laxmi and Lakshmee. */
+function foldSpelling(word: string): string {
+  if (word.length < MIN_WORD_LENGTH) {
+    return word;
+  }
+  return word
+    .replaceAll('x', 'ks')
+    .replaceAll('w', 'v')
+    .replaceAll('oo', 'u')
+    .replace(/ee|y$/g, 'i')
+    .replace(/([bdgkst])h/g, '$1')
+    .replace(/([a-z])\1/g, '$1');
+}
+
+function countAllowedEdits(wordLength: number): number {
+  if (wordLength >= MIN_LENGTH_FOR_TWO_EDITS) {
+    return 2;
+  }
+  return wordLength >= MIN_LENGTH_FOR_ONE_EDIT ? 1 : 0;
+}
+
+function isSimilarWord(wordA: string, wordB: string): boolean {
+  const [keyA, keyB] = [foldSpelling(wordA), foldSpelling(wordB)];
+  return (
+    calculateEditDistance(keyA, keyB) <=
+    countAllowedEdits(Math.max(keyA.length, keyB.length))
+  );
+}
+
+function containsAllWords(words: string[], requiredWords: string[]): boolean {
+  return (
+    requiredWords.some((word) => word.length >= MIN_WORD_LENGTH) &&
+    requiredWords.every((requiredWord) =>
+      words.some((word) => isSimilarWord(word, requiredWord)),
+    )
+  );
+}
+
+/**
+ * True when the distinctive words of one name all occur in the other, allowing small misspellings.
+ * Case, punctuation, spacing, honorifics and trade words are ignored. Symmetric.
+ */
+export function isSimilarStoreName(nameA: string, nameB: string): boolean {
+  const [allWordsA, allWordsB] = [listNameWords(nameA), listNameWords(nameB)];
+  const wordsA = allWordsA.filter((word) => !isTradeWord(word));
+  const wordsB = allWordsB.filter((word) => !isTradeWord(word));
+
+  // A name made only of trade words, such as "Tea Stall", matches nothing but itself.
+  if (wordsA.length === 0 || wordsB.length === 0) {
+    const keyA = allWordsA.map(removePluralSuffix).join('');
+    const keyB = allWordsB.map(removePluralSuffix).join('');
+    return keyA !== '' && keyA === keyB;
+  }
+  return (
+    allWordsA.join('') === allWordsB.join('') ||
+    foldSpelling(wordsA.join('')) === foldSpelling(wordsB.join('')) ||
+    containsAllWords(wordsA, wordsB) ||
+    containsAllWords(wordsB, wordsA)
+  );
+}
