@@ -9,6 +9,8 @@ const CONNECT_TIMEOUT_MS = 10_000;
 
 // By default pg parses a date as local midnight, which can shift it by a day.
 pg.types.setTypeParser(pg.types.builtins.DATE, (value) => value);
+// By default numeric arrives as a string. Money is summed in SQL, so a number only carries the result.
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 const logger = new Logger('Database');
 
