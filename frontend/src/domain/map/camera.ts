@@ -10,8 +10,8 @@ export interface MapSize {
 /** The closest automatic zoom: about 0.6 m per point. */
 const MIN_LAT_DEGREES_PER_POINT = 0.0000054;
 
-/** Keeps the outermost markers clear of the map's edges, in points. */
-const FIT_PADDING = 30;
+/** Keeps the outermost markers clear of the map's edges and of its buttons, in points. */
+const FIT_PADDING = { horizontal: 74, vertical: 26 };
 
 /** The length of a degree of longitude relative to a degree of latitude. */
 export function getLngScale(lat: number): number {
@@ -42,20 +42,22 @@ export function fitRegion(
   }
   const center = { lat: (south + north) / 2, lng: (west + east) / 2 };
   const latDegreesPerPoint = Math.max(
-    (north - south) / (size.height - 2 * FIT_PADDING),
-    ((east - west) * getLngScale(center.lat)) / (size.width - 2 * FIT_PADDING),
+    (north - south) / (size.height - 2 * FIT_PADDING.vertical),
+    ((east - west) * getLngScale(center.lat)) /
+      (size.width - 2 * FIT_PADDING.horizontal),
     MIN_LAT_DEGREES_PER_POINT,
   );
   return createRegion(center, latDegreesPerPoint * size.height, size);
 }
 
-/** True within `region` and half its size beyond each edge, so that a short pan finds markers in place. */
-export function isNearRegion(
+/** `overscan` extends each edge of `region` by that share of its size. */
+export function isInRegion(
   position: Coordinates,
   region: MapRegion,
+  overscan = 0,
 ): boolean {
   return (
-    Math.abs(position.lat - region.lat) <= region.latDelta &&
-    Math.abs(position.lng - region.lng) <= region.lngDelta
+    Math.abs(position.lat - region.lat) <= region.latDelta * (0.5 + overscan) &&
+    Math.abs(position.lng - region.lng) <= region.lngDelta * (0.5 + overscan)
   );
 }

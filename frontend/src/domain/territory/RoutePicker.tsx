@@ -1,0 +1,123 @@
+import { useState, type ReactElement } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import { IconBadge } from '../../components/IconBadge';
+import { ListRow } from '../../components/ListRow';
+import { NoMatchesState } from '../../components/NoMatchesState';
+import { QueryView } from '../../components/QueryView';
+import { SearchField } from '../../components/SearchField';
+import { Sheet, SheetSection } from '../../components/Sheet';
+import { SheetList } from '../../components/SheetList';
+import { territoryText } from '../../locales/territory';
+import type { RouteDto } from '../../services/api/generatedApi';
+import { formatDistance, type Coordinates } from '../../utils/geo';
+import type { WithDistance } from '../../utils/nearestFirst';
+import { useSearchResults } from '../../utils/useSearchResults';
+import { groupRetailersByRoute } from './territoryIndexes';
+import { useRoutesNearestFirst } from './useRoutesNearestFirst';
+import { useRetailers } from './useTerritory';
+
+interface RouteListProps {
+  /** Distances are measured from here. */
+  origin: Coordinates | null;
+  selectedRouteId: string | null;
+  onSelect: (route: RouteDto) => void;
+  /** Shown above the routes. */
+  header?: ReactElement;
+}
+
+interface RoutePickerProps extends RouteListProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+function getSearchText({ item }: WithDistance<RouteDto>): string {
+  return `${item.name} ${item.code}`;
+}
+
+function RouteList({
+  origin,
+  selectedRouteId,
+  onSelect,
+  header,
+}: RouteListProps): ReactElement {
+  const [searchText, setSearchText] = useState('');
+  const query = useRoutesNearestFirst(origin);
+  const retailersByRouteId = groupRetailersByRoute(useRetailers().data);
+  const matches = useSearchResults(query.data ?? [], getSearchText, searchText);
+
+  return (
+    <>
+      <SheetSection>
+        <SearchField
+          value={searchText}
+          onChangeText={setSearchText}
+          placeholder={territoryText.searchRoutes}
+        />
+      </SheetSection>
+      <QueryView query={query}>
+        {(routes) => (
+          <SheetList
+            items={matches}
+            getKey={({ item }) => item.id}
+            header={header}
+            renderRow={({ item: route, distanceKm }) => (
+              <ListRow
+                title={route.name}
+                subtitle={territoryText.retailerCount(
+                  retailersByRouteId.get(route.id)?.length ?? 0,
+                )}
+                leading={
+                  route.id === selectedRouteId ? (
+                    <IconBadge icon="checkmark" />
+                  ) : (
+                    <IconBadge icon="map-outline" tone="neutral" />
+                  )
+                }
+                value={formatDistance(distanceKm)}
+                hasChevron={false}
+                onPress={() => onSelect(route)}
+              />
+            )}
+            empty={
+              routes.length > 0 ? (
+                <NoMatchesState onClear={() => setSearchText('')} />
+              ) : (
+                <EmptyState
+                  icon="map-outline"
+                  title={territoryText.noRoutesTitle}
+                  message={territoryText.noRoutesMessage}
+                  isCompact
+                />
+              )
+            }
+          />
+        )}
+      </QueryView>
+    </>
+  );
+}
+
+/** A searchable sheet of the user's routes, nearest first. It closes after a selection. */
+export function RoutePicker({
+  isOpen,
+  onClose,
+  onSelect,
+  ...listProps
+}: RoutePickerProps): ReactElement {
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={territoryText.picker.routeTitle}
+      size="tall"
+    >
+      <RouteList
+        {...listProps}
+        onSelect={(route) => {
+          onSelect(route);
+          onClose();
+        }}
+      />
+    </Sheet>
+  );
+}

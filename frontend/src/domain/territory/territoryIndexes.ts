@@ -1,0 +1,24 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import type { RetailerDto } from '../../services/api/generatedApi';
+
+// Memoised on the array's identity, so all screens share one index per response.
+
+export const indexById = weakMapMemoize(
+  <Item extends { id: string }>(
+    items: readonly Item[] = [],
+  ): ReadonlyMap<string, Item> => new Map(items.map((item) => [item.id, item])),
+);
+
+export const groupRetailersByRoute = weakMapMemoize(
+  (
+    retailers: readonly RetailerDto[] = [],
+  ): ReadonlyMap<string, readonly RetailerDto[]> => {
+    const retailersByRouteId = new Map<string, RetailerDto[]>();
+    for (const retailer of retailers) {
+      const routeRetailers = retailersByRouteId.get(retailer.routeId) ?? [];
+      routeRetailers.push(retailer);
+      retailersByRouteId.set(retailer.routeId, routeRetailers);
+    }
+    return retailersByRouteId;
+  },
+);
