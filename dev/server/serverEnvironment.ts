@@ -6,6 +6,8 @@ export type ServerEnvironment = Record<string, string> &
 
 export const LOCAL_POSTGRES_URL = 'postgres://postgres:postgres@127.0.0.1:5432';
 
+export const FAKE_DMS_API_KEY = 'development-only-dms-key';
+
 /** Server settings shared by `npm run dev`, the end-to-end tests and the benchmarks. */
 export const DEVELOPMENT_SETTINGS = {
   JWT_SECRET: 'development-only-jwt-secret-0123456789',
