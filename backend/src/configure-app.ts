@@ -1,5 +1,6 @@
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import compression from 'compression';
+import type { NextFunction, Request, Response } from 'express';
 import helmet from 'helmet';
 import { ApiExceptionFilter } from './common/errors/api-exception.filter.js';
 import { validationPipe } from './common/validation/validation.pipe.js';
@@ -12,6 +13,16 @@ import {
 const MAX_JSON_BODY_SIZE = '1mb';
 const CORS_MAX_AGE_SECONDS = 7200;
 
+/** The app revalidates its own cache by ETag; the phone's HTTP cache must not keep a second copy. */
+function disableHttpCaching(
+  _request: Request,
+  response: Response,
+  next: NextFunction,
+): void {
+  response.setHeader('Cache-Control', 'no-store');
+  next();
+}
+
 /** The HTTP pipeline, shared by the production entry point and the tests. */
 export function configureApp(app: NestExpressApplication): void {
   const config = app.get(AppConfig);
@@ -19,6 +30,7 @@ export function configureApp(app: NestExpressApplication): void {
   app.set('trust proxy', config.trustedProxyCount);
   app.use(logRequest);
   app.use(helmet());
+  app.use(disableHttpCaching);
   if (config.corsOrigins.length > 0) {
     app.enableCors({
       origin: config.corsOrigins,

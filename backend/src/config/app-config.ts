@@ -28,5 +28,6 @@ export abstract class AppConfig {
   trustedProxyCount: number;
   dmsBaseUrl: string | null;
   dmsApiKey: string | null;
+  dmsTimeoutMs: number;
   integrationApiKey: string | null;
 }

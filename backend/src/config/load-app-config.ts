@@ -88,6 +88,11 @@ class Environment {
 
   DMS_API_KEY?: string;
 
+  @Type(() => Number)
+  @Min(1)
+  @IsInt()
+  DMS_TIMEOUT_MS: number = 10_000;
+
   INTEGRATION_API_KEY?: string;
 }
 
@@ -126,6 +131,7 @@ export function loadAppConfig(variables: NodeJS.ProcessEnv): AppConfig {
     trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
     dmsBaseUrl: environment.DMS_BASE_URL?.replace(/\/+$/, '') ?? null,
     dmsApiKey: environment.DMS_API_KEY ?? null,
+    dmsTimeoutMs: environment.DMS_TIMEOUT_MS,
     integrationApiKey: environment.INTEGRATION_API_KEY ?? null,
   };
 }

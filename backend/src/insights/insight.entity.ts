@@ -1,6 +1,7 @@
-import { Check, Column, Entity, Index } from 'typeorm';
+import { Check, Column, Entity, ForeignKey, Index } from 'typeorm';
 import { CoordinatesCheck, EnumCheck } from '../database/check.decorators.js';
 import { CapturedRecord } from '../records/synced-record.entity.js';
+import { Retailer } from '../retailers/retailer.entity.js';
 
 export enum InsightType {
   Feedback = 'feedback',
@@ -28,6 +29,7 @@ export class Insight extends CapturedRecord {
   @Column('text')
   type: InsightType;
 
+  @ForeignKey(() => Retailer)
   @Column('uuid', { nullable: true })
   retailerId: string | null;
 

@@ -12,17 +12,6 @@ import { ApiException, RateLimitException } from './api.exception.js';
 import { ErrorCode, getGenericErrorCode } from './error-code.js';
 import type { ErrorDto } from './error.dto.js';
 
-/** Express and its body parser report a malformed request as an Error with a 4xx `status`. */
-function isClientError(error: unknown): error is Error & { status: number } {
-  return (
-    error instanceof Error &&
-    'status' in error &&
-    typeof error.status === 'number' &&
-    error.status >= 400 &&
-    error.status < 500
-  );
-}
-
 /** Gives every failure the ErrorDto shape. */
 @Catch()
 export class ApiExceptionFilter implements ExceptionFilter {
@@ -54,10 +43,6 @@ export class ApiExceptionFilter implements ExceptionFilter {
         status,
         body: { code: getGenericErrorCode(status), message: error.message },
       };
-    }
-    if (isClientError(error)) {
-      const { status, message } = error;
-      return { status, body: { code: getGenericErrorCode(status), message } };
     }
 
     // Log the stack only: a query error's properties hold its parameters, which include coordinates.

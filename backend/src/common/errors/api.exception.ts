@@ -35,3 +35,11 @@ export class RateLimitException extends ApiException {
     );
   }
 }
+
+/** For a catch clause that handles refusals: any other error is thrown again. */
+export function requireApiException(error: unknown): ApiException {
+  if (error instanceof ApiException) {
+    return error;
+  }
+  throw error;
+}

@@ -7,11 +7,12 @@ import { ApiProperty, type ApiPropertyOptions } from '@nestjs/swagger';
 import { Transform } from 'class-transformer';
 import {
   IsBoolean,
+  isDefined,
   IsEnum,
-  IsOptional,
   isUUID,
   Matches,
   ValidateBy,
+  ValidateIf,
 } from 'class-validator';
 import { isBusinessDate, isCaptureTime } from '../dates.js';
 
@@ -20,6 +21,8 @@ export interface FieldOptions {
   optional?: boolean;
   /** The field may be omitted or null. */
   nullable?: boolean;
+  /** Requires an optional or nullable field, depending on the DTO's other fields. */
+  requiredWhen?: (dto: never) => boolean;
 }
 
 const MONTH_PATTERN = /^(19|20)\d\d-(0[1-9]|1[0-2])$/;
@@ -46,7 +49,7 @@ function ConvertText(convert: (text: string) => unknown): PropertyDecorator {
 }
 
 function Field(
-  { optional = false, nullable = false }: FieldOptions,
+  { optional = false, nullable = false, requiredWhen }: FieldOptions,
   schema: ApiPropertyOptions,
   ...decorators: PropertyDecorator[]
 ): PropertyDecorator {
@@ -57,7 +60,10 @@ function Field(
       required,
       ...(nullable && { nullable }),
     } as ApiPropertyOptions),
-    ...(required ? [] : [IsOptional()]),
+    ValidateIf(
+      (dto: unknown, value) =>
+        required || isDefined(value) || (requiredWhen?.(dto as never) ?? false),
+    ),
     ...decorators,
   );
 }
@@ -124,7 +130,10 @@ export function CaptureTimeField(
   );
 }
 
-/** Trimmed, then counted in code points. PostgreSQL can store neither NUL nor a lone surrogate. */
+/**
+ * Trimmed, then counted in code points. Multipart encoders turn LF into CRLF, which is
+ * undone first. PostgreSQL can store neither NUL nor a lone surrogate.
+ */
 export function TextField(
   options: FieldOptions & { minLength?: number; maxLength: number },
 ): PropertyDecorator {
@@ -133,7 +142,10 @@ export function TextField(
     options,
     { type: String, minLength, maxLength },
     ConvertText((text) =>
-      text.trim().replace(LONE_SURROGATE_PATTERN, '\uFFFD'),
+      text
+        .trim()
+        .replaceAll('\r\n', '\n')
+        .replace(LONE_SURROGATE_PATTERN, '\uFFFD'),
     ),
     Satisfies((value) => {
       const length = typeof value === 'string' ? [...value].length : -1;

@@ -1,4 +1,8 @@
-import { type ValidationError, ValidationPipe } from '@nestjs/common';
+import {
+  type Type,
+  type ValidationError,
+  ValidationPipe,
+} from '@nestjs/common';
 import { ValidationException } from '../errors/api.exception.js';
 import type { FieldErrorDto } from '../errors/error.dto.js';
 
@@ -23,3 +27,14 @@ export const validationPipe = new ValidationPipe({
   exceptionFactory: (errors): ValidationException =>
     new ValidationException(collectFieldErrors(errors)),
 });
+
+/** Validates `value` the way a request body is validated. */
+export function validateDto<Dto>(
+  dtoClass: Type<Dto>,
+  value: unknown,
+): Promise<Dto> {
+  return validationPipe.transform(value, {
+    type: 'body',
+    metatype: dtoClass,
+  }) as Promise<Dto>;
+}

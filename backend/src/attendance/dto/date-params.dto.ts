@@ -1,0 +1,6 @@
+import { BusinessDateField } from '../../common/validation/field.decorators.js';
+
+export class DateParamsDto {
+  @BusinessDateField()
+  date: string;
+}

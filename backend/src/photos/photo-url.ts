@@ -1,0 +1,4 @@
+/** Relative to the API address. */
+export function getPhotoUrl(photoId: string): string {
+  return `/photos/${photoId}`;
+}

@@ -1,0 +1,14 @@
+import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { PhotoFiles } from './photo-files.js';
+import { Photo } from './photo.entity.js';
+import { PhotosController } from './photos.controller.js';
+import { PhotosService } from './photos.service.js';
+
+@Module({
+  imports: [TypeOrmModule.forFeature([Photo])],
+  controllers: [PhotosController],
+  providers: [PhotoFiles, PhotosService],
+  exports: [PhotosService],
+})
+export class PhotosModule {}
