@@ -1,0 +1,31 @@
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  useCallback,
+  useState,
+} from 'react';
+
+import { useRequiredContext } from '../utils/useRequiredContext';
+import { Toast, type ToastOptions } from './Toast';
+
+type ShowToast = (options: ToastOptions) => void;
+
+const ToastContext = createContext<ShowToast | null>(null);
+
+/** Returns a function that shows a toast, replacing the current one. */
+export function useToast(): ShowToast {
+  return useRequiredContext(ToastContext, 'ToastContext');
+}
+
+export function ToastProvider({ children }: PropsWithChildren): ReactElement {
+  const [toast, setToast] = useState<ToastOptions | null>(null);
+  const hideToast = useCallback(() => setToast(null), []);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && <Toast options={toast} onHide={hideToast} />}
+    </ToastContext>
+  );
+}

@@ -1,0 +1,32 @@
+export const authText = {
+  tagline: 'Your market day, with or without signal.',
+  signIn: 'Sign in',
+  email: 'Email',
+  password: 'Password',
+  emailRequired: 'Enter your email',
+  emailInvalid: 'Enter an email like name@company.com',
+  passwordRequired: 'Enter your password',
+  connectToSignIn: 'Connect to sign in',
+  sessionExpired:
+    'Your sign-in has expired. Everything you saved is still on this phone.',
+  forgotPassword: 'Forgot your password? Ask your back office.',
+  changePassword: {
+    title: 'Change password',
+    requiredTitle: 'Choose your own password',
+    requiredMessage:
+      'The password from your back office is temporary. Replace it to start using Beatbook.',
+    currentPassword: 'Current password',
+    temporaryPassword: 'Temporary password',
+    newPassword: 'New password',
+    repeatedPassword: 'Repeat new password',
+    lengthHint: (minLength: number) => `At least ${minLength} characters`,
+    tooShort: (minLength: number) => `Use at least ${minLength} characters`,
+    tooLong: 'Use a shorter password',
+    unchanged: 'Choose a password that is different from the current one',
+    mismatch: 'The two passwords do not match',
+    otherPhones: 'Changing your password signs you out on your other phones.',
+    connectToChange: 'Connect to change your password',
+    submit: 'Save password',
+    saved: 'Password changed',
+  },
+} as const;
