@@ -1,0 +1,12 @@
+export class RouteDto {
+  id: string;
+  userId: string;
+  code: string;
+  name: string;
+  distributorId: string | null;
+  salesmanId: string | null;
+  salesmanName: string | null;
+
+  /** The route's active retailers. */
+  retailerIds: string[];
+}
