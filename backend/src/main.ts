@@ -5,6 +5,9 @@ import { AppModule } from './app.module.js';
 import { loadAppConfig } from './config/load-app-config.js';
 import { configureApp } from './configure-app.js';
 
+// Longer than the usual 60 seconds of a proxy, which would otherwise reuse a closing connection.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
 const logger = new ConsoleLogger({ json: true, flattenParams: true });
 
 async function startServer(): Promise<void> {
@@ -15,7 +18,8 @@ async function startServer(): Promise<void> {
     abortOnError: false,
   });
   configureApp(app);
-  app.enableShutdownHooks();
+  app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  app.enableShutdownHooks(['SIGTERM', 'SIGINT'], { useProcessExit: true });
   await app.listen(port);
   logger.log('Server listening', { url: await app.getUrl() });
 }

@@ -2,12 +2,15 @@ import {
   access,
   constants,
   mkdir,
+  readdir,
   readFile,
   rm,
+  stat,
   writeFile,
 } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { isUuid } from '../common/validation/field.decorators.js';
 import { AppConfig } from '../config/app-config.js';
 import { ConfigError } from '../config/load-app-config.js';
 import type { ProcessedPhoto } from './process-photo.js';
@@ -17,18 +20,23 @@ export enum PhotoSize {
   Thumbnail = 'thumbnail',
 }
 
-/** The files under PHOTO_DIRECTORY, spread over 256 subdirectories by id prefix. */
+/**
+ * The files under PHOTO_DIRECTORY, spread over 256 subdirectories by id prefix.
+ * An empty file in `pending` marks a photo whose transaction has not been cleaned up yet.
+ */
 @Injectable()
 export class PhotoFiles implements OnModuleInit {
   private readonly directory: string;
+  private readonly pendingDirectory: string;
 
   constructor(config: AppConfig) {
     this.directory = config.photoDirectory;
+    this.pendingDirectory = join(config.photoDirectory, 'pending');
   }
 
   async onModuleInit(): Promise<void> {
     try {
-      await mkdir(this.directory, { recursive: true });
+      await mkdir(this.pendingDirectory, { recursive: true });
       await access(this.directory, constants.W_OK);
     } catch (error) {
       throw new ConfigError([
@@ -54,6 +62,30 @@ export class PhotoFiles implements OnModuleInit {
     for (const size of Object.values(PhotoSize)) {
       await rm(this.getPath(photoId, size), { force: true });
     }
+  }
+
+  markPending(photoId: string): Promise<void> {
+    return writeFile(join(this.pendingDirectory, photoId), '');
+  }
+
+  clearPending(photoId: string): Promise<void> {
+    return rm(join(this.pendingDirectory, photoId), { force: true });
+  }
+
+  async listPendingIds(markedBefore: Date): Promise<string[]> {
+    const photoIds: string[] = [];
+    for (const photoId of (await readdir(this.pendingDirectory)).filter(
+      isUuid,
+    )) {
+      // A request in flight may clear its mark at any moment.
+      const mark = await stat(join(this.pendingDirectory, photoId)).catch(
+        () => null,
+      );
+      if (mark && mark.mtime < markedBefore) {
+        photoIds.push(photoId);
+      }
+    }
+    return photoIds;
   }
 
   private getPath(photoId: string, size: PhotoSize): string {

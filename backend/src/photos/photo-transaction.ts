@@ -8,7 +8,7 @@ import type { ProcessedPhoto } from './process-photo.js';
 /** Changes one record's photos inside a database transaction. */
 export class PhotoTransaction {
   /** Photos added or removed. Whether their files stay depends on how the transaction ends. */
-  readonly changedPhotoIds: string[] = [];
+  readonly pendingPhotoIds: string[] = [];
 
   constructor(
     private readonly manager: EntityManager,
@@ -48,10 +48,11 @@ export class PhotoTransaction {
       await this.addPhoto(photoId);
     }
 
-    const removedIds = storedPhotoIds.filter((id) => !photoIds.includes(id));
-    if (removedIds.length > 0) {
-      this.changedPhotoIds.push(...removedIds);
-      await this.manager.delete(Photo, removedIds);
+    for (const photoId of storedPhotoIds.filter(
+      (id) => !photoIds.includes(id),
+    )) {
+      await this.markPending(photoId);
+      await this.manager.delete(Photo, photoId);
     }
   }
 
@@ -63,12 +64,17 @@ export class PhotoTransaction {
         `Photo ${photoId} does not belong to this record`,
       );
     }
-    this.changedPhotoIds.push(photoId);
+    await this.markPending(photoId);
     await this.files.writePhoto(upload);
     await this.manager.insert(Photo, {
       id: photoId,
       userId: this.userId,
       checksum: upload.checksum,
     });
+  }
+
+  private markPending(photoId: string): Promise<void> {
+    this.pendingPhotoIds.push(photoId);
+    return this.files.markPending(photoId);
   }
 }

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
+import { PhotoCleaner } from './photo-cleaner.js';
 import { PhotoFiles } from './photo-files.js';
 import { Photo } from './photo.entity.js';
 import { PhotosController } from './photos.controller.js';
@@ -8,7 +9,7 @@ import { PhotosService } from './photos.service.js';
 @Module({
   imports: [TypeOrmModule.forFeature([Photo])],
   controllers: [PhotosController],
-  providers: [PhotoFiles, PhotosService],
+  providers: [PhotoCleaner, PhotoFiles, PhotosService],
   exports: [PhotosService],
 })
 export class PhotosModule {}

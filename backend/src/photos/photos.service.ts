@@ -1,9 +1,10 @@
-import { Injectable, Logger } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { Any, type EntityManager, Repository } from 'typeorm';
+import { type EntityManager, Repository } from 'typeorm';
 import { ApiException } from '../common/errors/api.exception.js';
 import { ErrorCode } from '../common/errors/error-code.js';
 import { User } from '../users/user.entity.js';
+import { PhotoCleaner } from './photo-cleaner.js';
 import { PhotoFiles, type PhotoSize } from './photo-files.js';
 import { PhotoTransaction } from './photo-transaction.js';
 import { Photo } from './photo.entity.js';
@@ -11,11 +12,10 @@ import { processPhoto } from './process-photo.js';
 
 @Injectable()
 export class PhotosService {
-  private readonly logger = new Logger(PhotosService.name);
-
   constructor(
     @InjectRepository(Photo) private readonly photos: Repository<Photo>,
     private readonly files: PhotoFiles,
+    private readonly cleaner: PhotoCleaner,
   ) {}
 
   /** Only the author and the author's current manager may read a photo. */
@@ -60,23 +60,7 @@ export class PhotosService {
         return work(manager, photoTransaction);
       });
     } finally {
-      // Ask the database instead of assuming a rollback: a failed COMMIT may still have been applied.
-      await this.removeUnreferencedFiles(
-        photoTransaction?.changedPhotoIds ?? [],
-      ).catch((error: unknown) =>
-        this.logger.warn(`Photo cleanup failed: ${String(error)}`),
-      );
-    }
-  }
-
-  private async removeUnreferencedFiles(photoIds: string[]): Promise<void> {
-    if (photoIds.length === 0) {
-      return;
-    }
-    const photos = await this.photos.findBy({ id: Any(photoIds) });
-    const referencedIds = new Set(photos.map(({ id }) => id));
-    for (const photoId of photoIds.filter((id) => !referencedIds.has(id))) {
-      await this.files.removePhoto(photoId);
+      await this.cleaner.cleanUpPhotos(photoTransaction?.pendingPhotoIds ?? []);
     }
   }
 }
