@@ -1,0 +1,1 @@
+export { TeamFeedScreen as default } from '../../../src/features/team/screens/TeamFeedScreen';

@@ -1,0 +1,1 @@
+export { TeamAttendanceScreen as default } from '../../../../src/features/team/screens/TeamAttendanceScreen';

@@ -1,0 +1,1 @@
+export { DailyReportScreen as default } from '../../../src/features/daily-report/screens/DailyReportScreen';

@@ -1,0 +1,1 @@
+export { DistributorTargetScreen as default } from '../../../../src/features/targets/screens/DistributorTargetScreen';

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { AppText } from '../../../components/AppText';
+import { LastUpdated } from '../../../components/LastUpdated';
+import { Notice } from '../../../components/Notice';
+import { SplitRow } from '../../../components/SplitRow';
+import { targetText } from '../../../locales/targets';
+import { formatDate, formatDateTime } from '../../../utils/dateFormat';
+import type { BusinessDate, Timestamp } from '../../../utils/dates';
+import { useToday } from '../../clock/useToday';
+import { areSalesDelayed } from '../targetSummary';
+
+interface SalesFreshnessProps {
+  achievedAsOf: Timestamp | null;
+  updatedAt: Timestamp | null;
+  paceDates: readonly BusinessDate[];
+}
+
+/** Two different times: the one the sales figures describe, and when the phone last fetched them. */
+export function SalesFreshness({
+  achievedAsOf,
+  updatedAt,
+  paceDates,
+}: SalesFreshnessProps): ReactElement {
+  const today = useToday();
+  return (
+    <>
+      <SplitRow>
+        <AppText variant="caption" color="secondary">
+          {achievedAsOf === null
+            ? targetText.noSalesFigures
+            : targetText.salesAsOf(formatDateTime(achievedAsOf, today))}
+        </AppText>
+        <LastUpdated updatedAt={updatedAt} />
+      </SplitRow>
+      {achievedAsOf !== null &&
+        areSalesDelayed(achievedAsOf, paceDates, today) && (
+          <Notice
+            tone="warning"
+            icon="time-outline"
+            message={targetText.salesDelayed(formatDate(achievedAsOf))}
+          />
+        )}
+    </>
+  );
+}
