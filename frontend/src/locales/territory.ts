@@ -7,22 +7,41 @@ export const territoryText = {
   billedOn: (date: string) => `billed ${date}`,
   notBilled: 'not billed',
   noOrders: 'no orders yet',
-  visitedThisMonth: 'visited this month',
-  notVisitedThisMonth: 'not visited this month',
+  visitedThisMonth: 'Visited this month',
+  notVisitedThisMonth: 'Not visited this month',
   planVisit: 'Plan visit',
+  noAddress: 'No address saved',
+  onRoute: (name: string) => `Route: ${name}`,
+  contact: (role: string) => `Contact: ${role}`,
   nearestFirst: 'nearest first',
   byName: 'by name',
-  straightLine: 'Distances are in a straight line',
+  straightLine: 'Straight-line distances',
+  locating: 'Finding your location…',
+  noFix: 'No location',
   refresh: 'Refresh',
-  noRetailersTitle: 'No retailers yet',
-  noRetailersMessage:
-    'Retailers appear here once your back office assigns you a route.',
-  noStockistsTitle: 'No stockists yet',
-  noStockistsMessage:
-    'Stockists appear here once your back office assigns them to you.',
-  noRoutesTitle: 'No routes yet',
-  noRoutesMessage:
-    'Routes appear here once your back office assigns them to you.',
+  locationReason:
+    'With your location, the nearest shops come first and each shows its distance.',
+  empty: {
+    routes: {
+      title: 'No routes yet',
+      message: 'Routes appear here once your back office assigns them to you.',
+    },
+    retailers: {
+      title: 'No retailers yet',
+      message:
+        'Retailers appear here once your back office assigns you a route.',
+    },
+    stockists: {
+      title: 'No stockists yet',
+      message:
+        'Stockists appear here once your back office assigns them to you.',
+    },
+    salesmen: {
+      title: 'No salesmen yet',
+      message:
+        'Salesmen appear here once your back office adds them to your distributors.',
+    },
+  },
   searchParties: 'Search by name, area or code',
   searchRoutes: 'Search routes',
   picker: {

@@ -1,8 +1,6 @@
 import { memo, useMemo, useState, type ReactElement } from 'react';
-import { EmptyState } from '../../components/EmptyState';
 import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
-import { NoMatchesState } from '../../components/NoMatchesState';
 import { QueryView } from '../../components/QueryView';
 import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -21,25 +19,14 @@ import {
   type Party,
   type PartyType,
 } from './party';
+import { getPartySearchText } from './searchText';
+import { TerritoryEmptyState } from './TerritoryEmptyState';
 import { useRetailers, useStockists } from './useTerritory';
 
 const PARTY_TYPE_OPTIONS: { value: PartyType; label: string }[] = [
   { value: 'retailer', label: territoryText.picker.retailers },
   { value: 'stockist', label: territoryText.picker.stockists },
 ];
-
-const EMPTY_STATES = {
-  retailer: {
-    icon: 'storefront-outline',
-    title: territoryText.noRetailersTitle,
-    message: territoryText.noRetailersMessage,
-  },
-  stockist: {
-    icon: 'business-outline',
-    title: territoryText.noStockistsTitle,
-    message: territoryText.noStockistsMessage,
-  },
-} as const;
 
 interface PartyListProps {
   hasStockists?: boolean;
@@ -49,10 +36,6 @@ interface PartyListProps {
 interface PartyPickerProps extends PartyListProps {
   isOpen: boolean;
   onClose: () => void;
-}
-
-function getSearchText({ item }: WithDistance<Party>): string {
-  return `${item.name} ${item.code} ${item.address ?? ''}`;
 }
 
 function useParties(partyType: PartyType): QueryResult<Party[]> {
@@ -103,7 +86,7 @@ function PartyList({ hasStockists, onSelect }: PartyListProps): ReactElement {
     () => sortNearestFirst(query.data ?? [], fix),
     [query.data, fix],
   );
-  const matches = useSearchResults(parties, getSearchText, searchText);
+  const matches = useSearchResults(parties, getPartySearchText, searchText);
 
   return (
     <>
@@ -129,11 +112,11 @@ function PartyList({ hasStockists, onSelect }: PartyListProps): ReactElement {
             getKey={({ item }) => item.id}
             renderRow={(entry) => <PartyRow {...entry} onSelect={onSelect} />}
             empty={
-              parties.length > 0 ? (
-                <NoMatchesState onClear={() => setSearchText('')} />
-              ) : (
-                <EmptyState {...EMPTY_STATES[partyType]} isCompact />
-              )
+              <TerritoryEmptyState
+                listName={partyType === 'retailer' ? 'retailers' : 'stockists'}
+                query={query}
+                onClearFilters={() => setSearchText('')}
+              />
             }
           />
         )}

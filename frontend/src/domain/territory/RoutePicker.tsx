@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { EmptyState } from '../../components/EmptyState';
 import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
-import { NoMatchesState } from '../../components/NoMatchesState';
 import { QueryView } from '../../components/QueryView';
 import { SearchField } from '../../components/SearchField';
 import { Sheet, SheetSection } from '../../components/Sheet';
@@ -10,11 +8,10 @@ import { SheetList } from '../../components/SheetList';
 import { territoryText } from '../../locales/territory';
 import type { RouteDto } from '../../services/api/generatedApi';
 import { formatDistance, type Coordinates } from '../../utils/geo';
-import type { WithDistance } from '../../utils/nearestFirst';
 import { useSearchResults } from '../../utils/useSearchResults';
-import { groupRetailersByRoute } from './territoryIndexes';
+import { getRouteSearchText } from './searchText';
+import { TerritoryEmptyState } from './TerritoryEmptyState';
 import { useRoutesNearestFirst } from './useRoutesNearestFirst';
-import { useRetailers } from './useTerritory';
 
 interface RouteListProps {
   /** Distances are measured from here. */
@@ -30,10 +27,6 @@ interface RoutePickerProps extends RouteListProps {
   onClose: () => void;
 }
 
-function getSearchText({ item }: WithDistance<RouteDto>): string {
-  return `${item.name} ${item.code}`;
-}
-
 function RouteList({
   origin,
   selectedRouteId,
@@ -42,8 +35,11 @@ function RouteList({
 }: RouteListProps): ReactElement {
   const [searchText, setSearchText] = useState('');
   const query = useRoutesNearestFirst(origin);
-  const retailersByRouteId = groupRetailersByRoute(useRetailers().data);
-  const matches = useSearchResults(query.data ?? [], getSearchText, searchText);
+  const matches = useSearchResults(
+    query.data ?? [],
+    getRouteSearchText,
+    searchText,
+  );
 
   return (
     <>
@@ -55,7 +51,7 @@ function RouteList({
         />
       </SheetSection>
       <QueryView query={query}>
-        {(routes) => (
+        {() => (
           <SheetList
             items={matches}
             getKey={({ item }) => item.id}
@@ -63,9 +59,7 @@ function RouteList({
             renderRow={({ item: route, distanceKm }) => (
               <ListRow
                 title={route.name}
-                subtitle={territoryText.retailerCount(
-                  retailersByRouteId.get(route.id)?.length ?? 0,
-                )}
+                subtitle={territoryText.retailerCount(route.retailerIds.length)}
                 leading={
                   route.id === selectedRouteId ? (
                     <IconBadge icon="checkmark" />
@@ -79,16 +73,11 @@ function RouteList({
               />
             )}
             empty={
-              routes.length > 0 ? (
-                <NoMatchesState onClear={() => setSearchText('')} />
-              ) : (
-                <EmptyState
-                  icon="map-outline"
-                  title={territoryText.noRoutesTitle}
-                  message={territoryText.noRoutesMessage}
-                  isCompact
-                />
-              )
+              <TerritoryEmptyState
+                listName="routes"
+                query={query}
+                onClearFilters={() => setSearchText('')}
+              />
             }
           />
         )}

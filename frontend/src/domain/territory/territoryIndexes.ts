@@ -1,5 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { RetailerDto } from '../../services/api/generatedApi';
+import { groupBy } from '../../utils/groupBy';
 
 // Memoised on the array's identity, so all screens share one index per response.
 
@@ -12,13 +13,6 @@ export const indexById = weakMapMemoize(
 export const groupRetailersByRoute = weakMapMemoize(
   (
     retailers: readonly RetailerDto[] = [],
-  ): ReadonlyMap<string, readonly RetailerDto[]> => {
-    const retailersByRouteId = new Map<string, RetailerDto[]>();
-    for (const retailer of retailers) {
-      const routeRetailers = retailersByRouteId.get(retailer.routeId) ?? [];
-      routeRetailers.push(retailer);
-      retailersByRouteId.set(retailer.routeId, routeRetailers);
-    }
-    return retailersByRouteId;
-  },
+  ): ReadonlyMap<string, readonly RetailerDto[]> =>
+    groupBy(retailers, (retailer) => retailer.routeId),
 );

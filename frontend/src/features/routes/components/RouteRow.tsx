@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { IconBadge } from '../../../components/IconBadge';
+import { ListRow } from '../../../components/ListRow';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { routeText } from '../../../locales/routes';
+import { territoryText } from '../../../locales/territory';
+import type { RouteDto } from '../../../services/api/generatedApi';
+import { formatDistance } from '../../../utils/geo';
+import type { WithDistance } from '../../../utils/nearestFirst';
+import { calculatePercent } from '../../../utils/percent';
+import { joinCaption } from '../../../utils/text';
+
+interface RouteRowProps extends WithDistance<RouteDto> {
+  visitedPartyIds: ReadonlySet<string>;
+}
+
+export const RouteRow = memo(function RouteRow({
+  item: route,
+  distanceKm,
+  visitedPartyIds,
+}: RouteRowProps): ReactElement {
+  const retailerCount = route.retailerIds.length;
+  const visitedCount = route.retailerIds.filter((id) =>
+    visitedPartyIds.has(id),
+  ).length;
+  return (
+    <ListRow
+      testID="route-row"
+      title={route.name}
+      subtitle={
+        <>
+          <AppText variant="caption" color="secondary">
+            {joinCaption(
+              territoryText.retailerCount(retailerCount),
+              routeText.visitedCount(visitedCount),
+            )}
+          </AppText>
+          {/* The caption already states the figure. */}
+          <View aria-hidden style={styles.coverage}>
+            <ProgressBar
+              percent={calculatePercent(visitedCount, retailerCount)}
+              tone="success"
+              label={territoryText.visitedThisMonth}
+            />
+          </View>
+        </>
+      }
+      leading={<IconBadge icon="map-outline" />}
+      value={formatDistance(distanceKm)}
+      onPress={() => router.push(`/routes/${route.id}`)}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  coverage: { maxWidth: 144, marginTop: 6, marginBottom: 4 },
+});

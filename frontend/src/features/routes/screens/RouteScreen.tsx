@@ -1,0 +1,157 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../../components/Button';
+import { CardList } from '../../../components/CardList';
+import { EmptyState } from '../../../components/EmptyState';
+import { LocationNotice } from '../../../components/LocationNotice';
+import { NoMatchesState } from '../../../components/NoMatchesState';
+import { QueryView } from '../../../components/QueryView';
+import { Screen } from '../../../components/Screen';
+import { SectionLabel } from '../../../components/SectionLabel';
+import {
+  SkeletonBlock,
+  SkeletonBody,
+  SkeletonRows,
+} from '../../../components/Skeleton';
+import { useToday } from '../../../domain/clock/useToday';
+import { useCurrentLocation } from '../../../domain/location/useCurrentLocation';
+import { DistanceCaption } from '../../../domain/territory/DistanceCaption';
+import { RetailerRow } from '../../../domain/territory/RetailerRow';
+import { getPartySearchText } from '../../../domain/territory/searchText';
+import { useRefreshWithFix } from '../../../domain/territory/useRefreshWithFix';
+import { useVisitedPartyIds } from '../../../domain/visits/useVisitedPartyIds';
+import { routeText } from '../../../locales/routes';
+import { territoryText } from '../../../locales/territory';
+import { getMonth } from '../../../utils/dates';
+import { joinCaption } from '../../../utils/text';
+import { useSearchResults } from '../../../utils/useSearchResults';
+import { RouteMap } from '../components/RouteMap';
+import { useRouteDetail } from '../hooks/useRouteDetail';
+
+const SKELETON = (
+  <SkeletonBody>
+    <SkeletonBlock height={300} />
+    <SkeletonRows rowCount={5} />
+  </SkeletonBody>
+);
+
+const NOT_FOUND_STATE = (
+  <EmptyState
+    icon="map-outline"
+    title={routeText.notFoundTitle}
+    message={routeText.notFoundMessage}
+    action={{
+      label: routeText.showRoutes,
+      onPress: () => router.dismissTo('/routes'),
+    }}
+  />
+);
+
+const EMPTY_STATE = (
+  <EmptyState
+    icon="storefront-outline"
+    title={routeText.emptyTitle}
+    message={routeText.emptyMessage}
+    action={{
+      label: routeText.addStore,
+      icon: 'add-outline',
+      onPress: () => router.push('/stores/new'),
+    }}
+  />
+);
+
+export function RouteScreen(): ReactElement {
+  const { routeId, retailerId } = useLocalSearchParams<{
+    routeId: string;
+    retailerId?: string;
+  }>();
+  const [searchText, setSearchText] = useState('');
+  const { fix } = useCurrentLocation({ shouldAsk: true });
+  const { query, route, retailers } = useRouteDetail(routeId, fix);
+  const refresh = useRefreshWithFix(query.refresh);
+  const visitedPartyIds = useVisitedPartyIds(getMonth(useToday()));
+  const matches = useSearchResults(retailers, getPartySearchText, searchText);
+  const visitedCount = matches.filter(({ item }) =>
+    visitedPartyIds.has(item.id),
+  ).length;
+  const hasRetailers = retailers.length > 0;
+
+  const header = matches.length > 0 && (
+    <>
+      <LocationNotice reason={territoryText.locationReason} />
+      {/* During a search the map would push the matches under the keyboard. */}
+      {searchText === '' && (
+        <RouteMap
+          routeId={routeId}
+          retailers={retailers}
+          visitedPartyIds={visitedPartyIds}
+          focusedRetailerId={retailerId}
+        />
+      )}
+      <SectionLabel
+        label={joinCaption(
+          territoryText.retailerCount(matches.length),
+          fix ? territoryText.nearestFirst : territoryText.byName,
+        )}
+        detail={routeText.visitedThisMonthCount(visitedCount)}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={route?.name ?? routeText.routeTitle}
+      search={
+        hasRetailers
+          ? {
+              value: searchText,
+              onChangeText: setSearchText,
+              placeholder: territoryText.searchParties,
+            }
+          : undefined
+      }
+      bottomBar={
+        hasRetailers && (
+          <Button
+            label={routeText.planVisits}
+            icon="add-outline"
+            onPress={() => router.push(`/plan/add-many?routeId=${routeId}`)}
+          />
+        )
+      }
+    >
+      <QueryView query={query} skeleton={SKELETON}>
+        {() =>
+          route ? (
+            <CardList
+              items={matches}
+              getKey={({ item }) => item.id}
+              renderRow={(entry) => (
+                <RetailerRow
+                  {...entry}
+                  isVisited={visitedPartyIds.has(entry.item.id)}
+                />
+              )}
+              header={header}
+              footer={
+                matches.length > 0 && (
+                  <DistanceCaption updatedAt={query.updatedAt} />
+                )
+              }
+              empty={
+                hasRetailers ? (
+                  <NoMatchesState onClear={() => setSearchText('')} />
+                ) : (
+                  EMPTY_STATE
+                )
+              }
+              onRefresh={refresh}
+            />
+          ) : (
+            NOT_FOUND_STATE
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

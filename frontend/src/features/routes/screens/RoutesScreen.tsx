@@ -1,0 +1,78 @@
+import { useState, type ReactElement } from 'react';
+import { CardList } from '../../../components/CardList';
+import { LocationNotice } from '../../../components/LocationNotice';
+import { QueryView } from '../../../components/QueryView';
+import { Screen } from '../../../components/Screen';
+import { SectionLabel } from '../../../components/SectionLabel';
+import { useToday } from '../../../domain/clock/useToday';
+import { useCurrentLocation } from '../../../domain/location/useCurrentLocation';
+import { DistanceCaption } from '../../../domain/territory/DistanceCaption';
+import { getRouteSearchText } from '../../../domain/territory/searchText';
+import { TerritoryEmptyState } from '../../../domain/territory/TerritoryEmptyState';
+import { useRefreshWithFix } from '../../../domain/territory/useRefreshWithFix';
+import { useRoutesNearestFirst } from '../../../domain/territory/useRoutesNearestFirst';
+import { useVisitedPartyIds } from '../../../domain/visits/useVisitedPartyIds';
+import { routeText } from '../../../locales/routes';
+import { territoryText } from '../../../locales/territory';
+import { getMonth } from '../../../utils/dates';
+import { joinCaption } from '../../../utils/text';
+import { useSearchResults } from '../../../utils/useSearchResults';
+import { RouteRow } from '../components/RouteRow';
+
+export function RoutesScreen(): ReactElement {
+  const [searchText, setSearchText] = useState('');
+  const { fix } = useCurrentLocation({ shouldAsk: true });
+  const query = useRoutesNearestFirst(fix);
+  const refresh = useRefreshWithFix(query.refresh);
+  const visitedPartyIds = useVisitedPartyIds(getMonth(useToday()));
+  const matches = useSearchResults(
+    query.data ?? [],
+    getRouteSearchText,
+    searchText,
+  );
+
+  return (
+    <Screen
+      title={routeText.listTitle}
+      search={{
+        value: searchText,
+        onChangeText: setSearchText,
+        placeholder: territoryText.searchRoutes,
+      }}
+    >
+      <QueryView query={query}>
+        {() => (
+          <CardList
+            items={matches}
+            getKey={({ item }) => item.id}
+            renderRow={(entry) => (
+              <RouteRow {...entry} visitedPartyIds={visitedPartyIds} />
+            )}
+            header={
+              matches.length > 0 && (
+                <>
+                  <LocationNotice reason={territoryText.locationReason} />
+                  <DistanceCaption updatedAt={query.updatedAt} />
+                  <SectionLabel
+                    label={joinCaption(
+                      routeText.routeCount(matches.length),
+                      fix ? territoryText.nearestFirst : territoryText.byName,
+                    )}
+                  />
+                </>
+              )
+            }
+            empty={
+              <TerritoryEmptyState
+                listName="routes"
+                query={query}
+                onClearFilters={() => setSearchText('')}
+              />
+            }
+            onRefresh={refresh}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

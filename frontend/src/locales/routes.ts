@@ -1,0 +1,21 @@
+import { formatCount } from './common';
+
+export const routeText = {
+  listTitle: 'Routes',
+  routeTitle: 'Route',
+  routeCount: (count: number) => formatCount(count, 'route', 'routes'),
+  visitedCount: (count: number) => `${count} visited`,
+  visitedThisMonthCount: (count: number) => `${count} visited this month`,
+  nearest: 'Nearest',
+  selected: 'Selected',
+  choosePinTitle: 'Tap a pin to navigate',
+  choosePinMessage: 'Ticked pins were visited this month',
+  planVisits: 'Plan visits on this route',
+  emptyTitle: 'No retailers on this route',
+  emptyMessage:
+    'Add a store you find here, or ask your back office to load the route.',
+  addStore: 'Add store',
+  notFoundTitle: 'Route not found',
+  notFoundMessage: 'It may have been assigned to someone else.',
+  showRoutes: 'Show my routes',
+} as const;
