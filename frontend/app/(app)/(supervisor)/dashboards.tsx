@@ -1,0 +1,1 @@
+export { DashboardsScreen as default } from '../../../src/features/dashboards/screens/DashboardsScreen';

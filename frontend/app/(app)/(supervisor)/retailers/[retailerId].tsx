@@ -1,0 +1,1 @@
+export { RetailerScreen as default } from '../../../../src/features/dashboards/screens/RetailerScreen';
