@@ -1,0 +1,1 @@
+export { EditStoreScreen as default } from '../../../../../src/features/stores/screens/EditStoreScreen';

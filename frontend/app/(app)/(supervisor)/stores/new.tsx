@@ -1,0 +1,1 @@
+export { AddStoreScreen as default } from '../../../../src/features/stores/screens/AddStoreScreen';

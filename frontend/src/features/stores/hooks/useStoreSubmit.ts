@@ -1,0 +1,82 @@
+import { useRef, useState } from 'react';
+import { useToast } from '../../../components/ToastProvider';
+import { useSaveAction } from '../../../components/useSaveAction';
+import { useRecordActions } from '../../../domain/records/useRecordActions';
+import { useRecords } from '../../../domain/records/useRecords';
+import {
+  findDuplicate,
+  type Duplicate,
+} from '../../../domain/stores/findDuplicate';
+import { useRetailers } from '../../../domain/territory/useTerritory';
+import { storeText } from '../../../locales/stores';
+import { toTimestamp, type Timestamp } from '../../../utils/dates';
+import { listExistingShops, type ExistingShop } from '../lib/existingShops';
+import { toStoreFields, type ValidStoreValues } from '../lib/storeForm';
+
+export interface DuplicateWarning extends Duplicate<ExistingShop> {
+  saveAnyway: () => Promise<void>;
+  dismiss: () => void;
+}
+
+interface StoreSubmitOptions {
+  /** The capture time of an edited store. A new one is captured when it is saved. */
+  createdAt?: Timestamp;
+  clearDraft: () => Promise<void>;
+  onSaved: () => void;
+}
+
+interface StoreSubmit {
+  /** Saves the store, or sets `duplicateWarning` instead. */
+  submitStore: (values: ValidStoreValues) => Promise<void>;
+  duplicateWarning: DuplicateWarning | null;
+}
+
+export function useStoreSubmit({
+  createdAt,
+  clearDraft,
+  onSaved,
+}: StoreSubmitOptions): StoreSubmit {
+  const { saveRecord } = useRecordActions();
+  const runSave = useSaveAction();
+  const showToast = useToast();
+  const { data: retailers = [] } = useRetailers();
+  const { data: stores = [] } = useRecords('store');
+  const [duplicateWarning, setDuplicateWarning] =
+    useState<DuplicateWarning | null>(null);
+  const isSavedRef = useRef(false);
+
+  function saveStore(values: ValidStoreValues): Promise<void> {
+    setDuplicateWarning(null);
+    return runSave(async () => {
+      await saveRecord(
+        'store',
+        toStoreFields(values, createdAt ?? toTimestamp(new Date())),
+      );
+      await clearDraft();
+      // A double tap saves the same id twice, but must leave the form once.
+      if (!isSavedRef.current) {
+        isSavedRef.current = true;
+        showToast({ message: storeText.form.saved });
+        onSaved();
+      }
+    });
+  }
+
+  async function submitStore(values: ValidStoreValues): Promise<void> {
+    const duplicate = findDuplicate(
+      { ...values.pin, name: values.name },
+      listExistingShops(values.id, retailers, stores),
+    );
+    if (duplicate) {
+      setDuplicateWarning({
+        ...duplicate,
+        saveAnyway: () => saveStore(values),
+        dismiss: () => setDuplicateWarning(null),
+      });
+    } else {
+      await saveStore(values);
+    }
+  }
+
+  return { submitStore, duplicateWarning };
+}
