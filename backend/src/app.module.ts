@@ -7,6 +7,7 @@ import { DistributorsModule } from './distributors/distributors.module.js';
 import { DmsModule } from './dms/dms.module.js';
 import { EventsModule } from './events/events.module.js';
 import { HealthModule } from './health/health.module.js';
+import { ImportsModule } from './imports/imports.module.js';
 import { InsightsModule } from './insights/insights.module.js';
 import { OverviewModule } from './overview/overview.module.js';
 import { PhotosModule } from './photos/photos.module.js';
@@ -30,6 +31,7 @@ import { VisitsModule } from './visits/visits.module.js';
     DmsModule,
     EventsModule,
     HealthModule,
+    ImportsModule,
     InsightsModule,
     OverviewModule,
     PhotosModule,

@@ -5,6 +5,8 @@ import helmet from 'helmet';
 import { ApiExceptionFilter } from './common/errors/api-exception.filter.js';
 import { validationPipe } from './common/validation/validation.pipe.js';
 import { AppConfig } from './config/app-config.js';
+import { hasValidApiKey } from './imports/api-key.guard.js';
+import { MAX_FILE_BYTES } from './imports/import-limits.js';
 import {
   logRequest,
   REQUEST_ID_HEADER,
@@ -39,6 +41,13 @@ export function configureApp(app: NestExpressApplication): void {
     });
   }
   app.use(compression());
+  // Only a caller with the integration key may send a JSON body of import size.
+  app.useBodyParser('json', {
+    limit: MAX_FILE_BYTES,
+    type: (request) =>
+      hasValidApiKey(request, config) &&
+      Boolean((request as Request).is('json')),
+  });
   app.useBodyParser('json', { limit: MAX_JSON_BODY_SIZE });
   app.useGlobalPipes(validationPipe);
   app.useGlobalFilters(new ApiExceptionFilter());

@@ -4,6 +4,7 @@ import { NestFactory } from '@nestjs/core';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import { AppModule } from '../app.module.js';
 import { ErrorDto } from '../common/errors/error.dto.js';
+import { API_KEY_SECURITY_SCHEME } from '../imports/api-key.guard.js';
 
 const OUTPUT_URL = new URL('../../openapi.json', import.meta.url);
 
@@ -12,6 +13,10 @@ const baseDocument = new DocumentBuilder()
   .setDescription('The server of the Beatbook field sales app.')
   .setVersion('1.0.0')
   .addBearerAuth()
+  .addApiKey(
+    { type: 'apiKey', in: 'header', name: 'X-API-Key' },
+    API_KEY_SECURITY_SCHEME,
+  )
   .addGlobalResponse({
     status: 'default',
     description: 'Error',

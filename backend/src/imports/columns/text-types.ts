@@ -1,0 +1,96 @@
+import { isEmail } from 'class-validator';
+import { normalizeCode } from '../../masters/normalize-code.js';
+import { normalizeEmail } from '../../users/normalize-email.js';
+import { InvalidCellError } from '../import-errors.js';
+import { isEmptyCell } from '../readers/sheet.js';
+import type { ColumnType, ReferenceType } from './column.js';
+
+const MAX_CODE_LENGTH = 64;
+
+function parseText(cell: string | number, maxLength: number): string {
+  const text = String(cell);
+  if (text.length > maxLength && [...text].length > maxLength) {
+    throw new InvalidCellError(`is longer than ${maxLength} characters`);
+  }
+  // Excel's plain CSV format writes a question mark for each Tamil letter.
+  if (text.includes('???')) {
+    throw new InvalidCellError(
+      'has lost its letters to a wrong encoding; save the original as CSV UTF-8 or XLSX',
+    );
+  }
+  return text;
+}
+
+export const shortTextType: ColumnType<string> = {
+  createParser: () => (cell) => parseText(cell, 200),
+};
+
+export const longTextType: ColumnType<string> = {
+  createParser: () => (cell) => parseText(cell, 500),
+};
+
+export const categoryType: ColumnType<string> = {
+  ...shortTextType,
+  getKey: normalizeCode,
+};
+
+/** Some exporters write the code 417 as the number 417.0. */
+function readCode(cell: string | number): string {
+  return String(cell).replace(/(?<=^\d+)\.0$/, '');
+}
+
+function parseCode(cell: string | number): string {
+  const hasLostDigits =
+    typeof cell === 'number'
+      ? cell >= 1e15
+      : /^\d([.,]\d+)?E\+\d+$/i.test(cell);
+  if (hasLostDigits) {
+    throw new InvalidCellError(
+      'has been rounded by a spreadsheet; format the column as text and enter the codes again',
+    );
+  }
+  return parseText(readCode(cell), MAX_CODE_LENGTH);
+}
+
+export const codeType: ColumnType<string> = {
+  createParser: () => parseCode,
+  getKey: normalizeCode,
+};
+
+export const emailType: ColumnType<string> = {
+  createParser: () => (cell) => {
+    const email = normalizeEmail(String(cell));
+    if (!isEmail(email)) throw new InvalidCellError('is not an email address');
+    return email;
+  },
+};
+
+const UNKNOWN_REFERENCE_CAUSES: Record<ReferenceType, string> = {
+  supervisor: 'is not the email of a known supervisor',
+  distributor: 'is not a known distributor code',
+  salesman: 'is not a known salesman code',
+  route: 'is not a known route code',
+  submission: 'is not the current submissionId of a store',
+};
+
+/** Yields the stored record that the cell names. */
+export function createReferenceType(
+  type: ReferenceType,
+): ColumnType<{ id: string }> {
+  const toKey = (cell: string | number): string =>
+    normalizeCode(readCode(cell));
+  return {
+    getKey: ({ id }) => id,
+    async createParser({ cells, findIds }) {
+      const keys = [...new Set(cells)].flatMap((cell) =>
+        isEmptyCell(cell) ? [] : toKey(cell),
+      );
+      const idsByKey = await findIds(type, keys);
+      return (cell) => {
+        const id = idsByKey.get(toKey(cell));
+        if (!id) throw new InvalidCellError(UNKNOWN_REFERENCE_CAUSES[type]);
+        return { id };
+      };
+    },
+  };
+}

@@ -1,0 +1,106 @@
+import {
+  FileTooLargeException,
+  InvalidFileException,
+} from '../import-errors.js';
+import { MAX_ROW_COUNT } from '../import-limits.js';
+import type { ImportReporter } from '../import-reporter.js';
+import { type Cell, isEmptyCell } from '../readers/sheet.js';
+import type { Table } from './find-table.js';
+
+export interface DataRow {
+  rowNumber: number;
+  cells: Cell[];
+}
+
+const TOTAL_LABEL = /^(?:grand|net|sub)?[ -]?totals?\W*$/i;
+const GROUP_TOTAL_LABEL =
+  /(?:^| )(?:sub-?)?totals?\W*$|^(?:grand )?totals? (?:for |of |rows|records|\()/i;
+const SCALE_NOTE =
+  /(?:\b(?:in|rs\.?|inr)|[(\p{Sc}]) ?(?:lakhs?|lacs?|crores?|thousands?|millions?|['’]?000s?)\b/iu;
+
+/** A key such as the category "Colgate Total" is data; a group's total lacks part of the key. */
+function isTotalRow(cells: Cell[], keyIndexes: number[]): boolean {
+  return keyIndexes.some((index) =>
+    isEmptyCell(cells[index])
+      ? cells.some((cell) => GROUP_TOTAL_LABEL.test(String(cell)))
+      : TOTAL_LABEL.test(String(cells[index])),
+  );
+}
+
+/** A title such as "Rs. in lakhs" would make every amount wrong by its factor. */
+function assertUnscaledAmounts({ sheet, headerIndex }: Table): void {
+  const note = sheet.rows
+    .slice(0, headerIndex)
+    .flat()
+    .find((cell) => SCALE_NOTE.test(String(cell)));
+  if (note !== undefined) {
+    throw new InvalidFileException(
+      `The title "${note}" says that the figures are scaled. Write the full amounts and remove that title`,
+    );
+  }
+}
+
+function assertRowCount(rowCount: number): void {
+  if (rowCount === 0) {
+    throw new InvalidFileException('The file has a header but no data rows');
+  }
+  if (rowCount > MAX_ROW_COUNT) {
+    throw new FileTooLargeException(
+      `The file has ${rowCount} rows; the limit is ${MAX_ROW_COUNT}`,
+    );
+  }
+}
+
+/** An unquoted separator, as in 50,000, moves every later value into the wrong column. */
+function rejectShiftedRows(
+  rows: DataRow[],
+  headerWidth: number,
+  reporter: ImportReporter,
+): void {
+  const hasTrailingSeparator = rows.every(
+    ({ cells }) => cells.length > headerWidth && cells.at(-1) === '',
+  );
+  const maxWidth = headerWidth + (hasTrailingSeparator ? 1 : 0);
+  for (const { rowNumber, cells } of rows) {
+    if (cells.length > maxWidth) {
+      reporter.addError({
+        row: rowNumber,
+        column: `#${headerWidth + 1}`,
+        value: String(cells[headerWidth]),
+        cause: `is beyond the ${headerWidth} columns of the header; put a value that contains the separator in double quotes`,
+      });
+    }
+  }
+}
+
+/** Returns the rows below the header, without empty rows, totals and repeated headers. */
+export function selectDataRows(
+  table: Table,
+  keyColumns: string[],
+  reporter: ImportReporter,
+): DataRow[] {
+  assertUnscaledAmounts(table);
+  const { sheet, headerIndex, columns } = table;
+  const keyIndexes = columns
+    .filter(({ name }) => keyColumns.includes(name))
+    .map(({ index }) => index);
+
+  const rows: DataRow[] = [];
+  sheet.rows.forEach((cells, rowIndex) => {
+    if (rowIndex <= headerIndex || cells.every(isEmptyCell)) return;
+    const rowNumber = rowIndex + sheet.firstRowNumber;
+    if (isTotalRow(cells, keyIndexes)) {
+      reporter.addWarning('Ignored a total row', rowNumber);
+    } else if (columns.every(({ index, header }) => cells[index] === header)) {
+      reporter.addWarning('Ignored a repeated header', rowNumber);
+    } else {
+      rows.push({ rowNumber, cells });
+    }
+  });
+
+  assertRowCount(rows.length);
+  if (sheet.isDelimited) {
+    rejectShiftedRows(rows, sheet.rows[headerIndex].length, reporter);
+  }
+  return rows;
+}
