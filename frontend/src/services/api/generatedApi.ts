@@ -7,6 +7,7 @@ export const addTagTypes = [
   'photos',
   'events',
   'health',
+  'integration',
   'insights',
   'overview',
   'retailers',
@@ -151,6 +152,20 @@ const injectedRtkApi = api
       pingServer: build.mutation<PingServerApiResponse, PingServerApiArg>({
         query: () => ({ url: `/ping`, method: 'HEAD' }),
         invalidatesTags: ['health'],
+      }),
+      runImport: build.mutation<RunImportApiResponse, RunImportApiArg>({
+        query: (queryArg) => ({
+          url: `/integration/imports/${queryArg['type']}`,
+          method: 'POST',
+          body: queryArg.importBodyDto,
+          params: {
+            dryRun: queryArg.dryRun,
+            skipInvalidRows: queryArg.skipInvalidRows,
+            asOf: queryArg.asOf,
+            snapshot: queryArg.snapshot,
+          },
+        }),
+        invalidatesTags: ['integration'],
       }),
       listInsights: build.query<ListInsightsApiResponse, ListInsightsApiArg>({
         query: (queryArg) => ({
@@ -400,6 +415,19 @@ export type GetHealthApiResponse = /** status 200  */ HealthDto;
 export type GetHealthApiArg = void;
 export type PingServerApiResponse = unknown;
 export type PingServerApiArg = void;
+export type RunImportApiResponse = /** status 200  */ ImportReportDto;
+export type RunImportApiArg = {
+  type: ImportType;
+  /** Reports what would change and writes nothing. */
+  dryRun?: boolean;
+  /** Applies the valid rows and reports the others. */
+  skipInvalidRows?: boolean;
+  /** The date or time that DMS figures describe. The default is now. */
+  asOf?: string;
+  /** The orders or credit rows are complete: absent orders are closed, and absent balances become zero. */
+  snapshot?: boolean;
+  importBodyDto: ImportBodyDto;
+};
 export type ListInsightsApiResponse = /** status 200  */ InsightPageDto;
 export type ListInsightsApiArg = {
   /** The nextCursor of the previous page. */
@@ -714,6 +742,66 @@ export type EventDto = {
 };
 export type HealthDto = {
   status: 'ok';
+};
+export type RowErrorDto = {
+  /** The row number in the spreadsheet, or the position in `rows` from 1. */
+  row: number;
+  /** The header as the file spells it. */
+  column: string;
+  value: string;
+  cause: string;
+};
+export type ImportReportDto = {
+  isDryRun: boolean;
+  createdCount: number;
+  updatedCount: number;
+  unchangedCount: number;
+  /** Rows left out because the stored figures are newer than asOf. */
+  outdatedCount: number;
+  /** Orders closed, or balances set to zero, because a snapshot lacks them. */
+  clearedCount: number;
+  /** Invalid rows left out under skipInvalidRows. */
+  skippedCount: number;
+  rowErrors: RowErrorDto[];
+  /** What was ignored or reinterpreted, such as unknown columns and total rows. */
+  warnings: string[];
+};
+export type ImportErrorDto = {
+  code: ErrorCode;
+  /** Technical description. Clients derive the user's text from `code`. */
+  message: string;
+  fieldErrors?: FieldErrorDto[];
+  /** Present with the code IMPORT_ROWS_INVALID. */
+  rowErrors?: RowErrorDto[];
+};
+export type ImportType =
+  | 'users'
+  | 'distributors'
+  | 'salesmen'
+  | 'routes'
+  | 'retailers'
+  | 'stockists'
+  | 'targets'
+  | 'achievements'
+  | 'credit'
+  | 'orders'
+  | 'salesman-activity'
+  | 'store-results';
+export type ImportBodyDto = {
+  /** Reports what would change and writes nothing. */
+  dryRun?: boolean;
+  /** Applies the valid rows and reports the others. */
+  skipInvalidRows?: boolean;
+  /** The date or time that DMS figures describe. The default is now. */
+  asOf?: string;
+  /** The orders or credit rows are complete: absent orders are closed, and absent balances become zero. */
+  snapshot?: boolean;
+  /** Multipart only: a CSV or XLSX file. */
+  file?: Blob;
+  /** JSON only: one object for each row, with the column names as properties. */
+  rows?: {
+    [key: string]: unknown;
+  }[];
 };
 export type InsightType = 'feedback' | 'competitor' | 'stock' | 'other';
 export type StockLevel = 'out' | 'low' | 'ok';
