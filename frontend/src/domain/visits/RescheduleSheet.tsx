@@ -1,0 +1,144 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { DatePicker } from '../../components/DatePicker';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/Sheet';
+import { commonText } from '../../locales/common';
+import { formatVisitCount, visitText } from '../../locales/visits';
+import type { VisitFields } from '../../services/sync/recordTypes';
+import { formatDate } from '../../utils/dateFormat';
+import {
+  addDaysToDate,
+  toTimestamp,
+  type BusinessDate,
+} from '../../utils/dates';
+import { joinCaption } from '../../utils/text';
+import { findFirstFieldDay } from '../../utils/workingDays';
+import {
+  appendOmissionCount,
+  describeRefusal,
+  formatAddedDates,
+  formatDateSpan,
+} from './describeChange';
+import { OmissionNotice } from './OmissionNotice';
+import { OverflowOption } from './OverflowOption';
+import { getMaxVisitDate, getRemainingCapacity, type Plan } from './plan';
+import type { PlanChange } from './PlanEditor';
+import { rescheduleVisits } from './rescheduleVisits';
+import { useDayAppearance } from './useDayAppearance';
+import { usePlanForm } from './usePlanForm';
+
+interface RescheduleFormProps {
+  plan: Plan;
+  /** Planned visits, in date and stop order. */
+  visits: readonly VisitFields[];
+  onClose: () => void;
+}
+
+interface RescheduleSheetProps extends RescheduleFormProps {
+  title: string;
+}
+
+export function RescheduleSheet({
+  title,
+  ...formProps
+}: RescheduleSheetProps): ReactElement {
+  const { visits } = formProps;
+  const subtitle = joinCaption(
+    visits.length === 1
+      ? visits[0]?.partyName
+      : formatVisitCount(visits.length),
+    formatDateSpan(visits.map((visit) => visit.date)),
+  );
+  return (
+    <Sheet isOpen onClose={formProps.onClose} title={title} subtitle={subtitle}>
+      <RescheduleForm {...formProps} />
+    </Sheet>
+  );
+}
+
+function RescheduleForm({
+  plan: currentPlan,
+  visits,
+  onClose,
+}: RescheduleFormProps): ReactElement {
+  const { plan, isSaving, submitWrite } = usePlanForm('visit', currentPlan);
+  const getDayAppearance = useDayAppearance(plan);
+  const isBulk = visits.length > 1;
+  const [date, setDate] = useState(() => getDefaultDate(plan, visits));
+  const [shouldOverflow, setShouldOverflow] = useState(isBulk);
+
+  function buildChange(): PlanChange {
+    return rescheduleVisits(plan, {
+      visits,
+      date,
+      shouldOverflow,
+      statusChangedAt: toTimestamp(new Date()),
+    });
+  }
+
+  async function saveChange(): Promise<void> {
+    const change = buildChange();
+    const message = visitText.move.saved(
+      change.addedVisits.length,
+      formatAddedDates(change),
+    );
+    await submitWrite(
+      change.write,
+      appendOmissionCount(message, change),
+      onClose,
+    );
+  }
+
+  const preview = buildChange();
+  const refusal = isBulk ? undefined : describeRefusal(preview);
+
+  return (
+    <>
+      <DatePicker
+        value={date}
+        onChange={setDate}
+        minDate={plan.today}
+        maxDate={getMaxVisitDate(plan)}
+        getDayAppearance={getDayAppearance}
+      />
+      {refusal && <Notice tone="danger" message={refusal} />}
+      {isBulk && (
+        <>
+          <OverflowOption
+            excessCount={visits.length - getRemainingCapacity(plan, date)}
+            isChecked={shouldOverflow}
+            onChange={setShouldOverflow}
+          />
+          <OmissionNotice omissions={preview.omissions} />
+        </>
+      )}
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={commonText.cancel}
+          onPress={onClose}
+        />
+        <Button
+          label={visitText.move.submit(
+            formatDate(preview.addedVisits[0]?.date ?? date),
+          )}
+          isDisabled={preview.addedVisits.length === 0}
+          isLoading={isSaving}
+          onPress={saveChange}
+        />
+      </ButtonRow>
+    </>
+  );
+}
+
+/** The first day in the field after the last of `visits`, and not before today. */
+function getDefaultDate(
+  { today, calendar }: Plan,
+  visits: readonly VisitFields[],
+): BusinessDate {
+  const nextDate = addDaysToDate(visits.at(-1)?.date ?? today, 1);
+  return findFirstFieldDay(nextDate > today ? nextDate : today, calendar);
+}
