@@ -24,9 +24,6 @@ function createNativeProject(platform) {
       '/node_modules/@react-native/babel-preset/',
     ],
     moduleNameMapper: {
-      // expo-router's test library installs this mock, which lacks useComposedEventHandler.
-      '^react-native-reanimated/mock$':
-        require.resolve('react-native-reanimated'),
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
@@ -42,9 +39,6 @@ module.exports = {
       displayName: 'logic',
       testMatch: ['<rootDir>/src/**/*.test.ts'],
       testPathIgnorePatterns: ['/device/native/'],
-      transform: {
-        '\\.tsx?$': ['babel-jest', { presets: ['babel-preset-expo'] }],
-      },
     },
     createNativeProject('ios'),
     createNativeProject('android'),

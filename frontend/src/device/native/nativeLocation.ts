@@ -1,0 +1,47 @@
+import * as Location from 'expo-location';
+import type { LocationAccess, LocationAdapter, LocationFix } from '../location';
+
+function toLocationFix({
+  coords,
+  mocked,
+}: Location.LocationObject): LocationFix {
+  return {
+    lat: coords.latitude,
+    lng: coords.longitude,
+    accuracyMeters: coords.accuracy,
+    isMocked: mocked ?? null,
+  };
+}
+
+async function resolveAccess(
+  getPermission: () => Promise<Location.PermissionResponse>,
+): Promise<LocationAccess> {
+  // Checked first: with location services off, iOS reports the permission as denied.
+  if (!(await Location.hasServicesEnabledAsync())) {
+    return 'servicesOff';
+  }
+  return (await getPermission()).status;
+}
+
+export const nativeLocation: LocationAdapter = {
+  getAccess: () => resolveAccess(Location.getForegroundPermissionsAsync),
+
+  requestAccess: () =>
+    resolveAccess(Location.requestForegroundPermissionsAsync),
+
+  async getCurrentFix() {
+    const position = await Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+      mayShowUserSettingsDialog: false,
+    });
+    return toLocationFix(position);
+  },
+
+  async getLastKnownFix(maxAgeMs) {
+    const position = await Location.getLastKnownPositionAsync({
+      maxAge: maxAgeMs,
+      requiredAccuracy: 200,
+    });
+    return position && toLocationFix(position);
+  },
+};
