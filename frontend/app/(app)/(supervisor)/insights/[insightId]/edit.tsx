@@ -1,0 +1,1 @@
+export { EditInsightScreen as default } from '../../../../../src/features/insights/screens/EditInsightScreen';

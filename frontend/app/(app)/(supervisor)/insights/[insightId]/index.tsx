@@ -1,0 +1,1 @@
+export { InsightScreen as default } from '../../../../../src/features/insights/screens/InsightScreen';

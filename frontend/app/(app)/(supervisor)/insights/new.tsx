@@ -1,0 +1,1 @@
+export { NewInsightScreen as default } from '../../../../src/features/insights/screens/NewInsightScreen';
