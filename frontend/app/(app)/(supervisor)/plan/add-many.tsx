@@ -1,0 +1,1 @@
+export { AddManyScreen as default } from '../../../../src/features/plan/screens/AddManyScreen';

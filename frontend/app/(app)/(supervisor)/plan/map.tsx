@@ -1,0 +1,1 @@
+export { DayMapScreen as default } from '../../../../src/features/plan/screens/DayMapScreen';

@@ -1,0 +1,1 @@
+export { SuggestScreen as default } from '../../../../src/features/plan/screens/SuggestScreen';

@@ -1,0 +1,114 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList from 'react-native-reorderable-list';
+
+import { AppText } from '../../../../components/AppText';
+import { LocationNotice } from '../../../../components/LocationNotice';
+import { useBodyPadding } from '../../../../components/useBodyPadding';
+import { useLocationState } from '../../../../domain/location/useCurrentLocation';
+import { useFindParty } from '../../../../domain/territory/useFindParty';
+import type { Plan } from '../../../../domain/visits/plan';
+import { isPlanned } from '../../../../domain/visits/visitStatus';
+import { planText } from '../../../../locales/plan';
+import { spacing } from '../../../../theme/metrics';
+import type { BusinessDate } from '../../../../utils/dates';
+import { useDayOrder } from '../../hooks/useDayOrder';
+import { useMarkDone } from '../../hooks/useMarkDone';
+import { describeVisit } from '../../lib/describeVisit';
+import type { OpenSheet } from '../../lib/planSheet';
+import { DaySummary } from './DaySummary';
+import { EmptyDay } from './EmptyDay';
+import { MoveVisitsNotice } from './MoveVisitsNotice';
+import { VisitRow } from './VisitRow';
+
+const PAN_THRESHOLD: [number, number] = [-10, 10];
+
+interface DayViewProps {
+  plan: Plan;
+  date: BusinessDate;
+  onOpenSheet: OpenSheet;
+}
+
+// There is no pull to refresh: on Android, RefreshControl conflicts with the list's pan gesture.
+export function DayView({
+  plan,
+  date,
+  onOpenSheet,
+}: DayViewProps): ReactElement {
+  const { visits, moveStop, applyNearestOrder } = useDayOrder(plan, date);
+  const { markDone } = useMarkDone();
+  const { fix } = useLocationState();
+  const findParty = useFindParty();
+  const bodyPadding = useBodyPadding();
+  // Restricted to vertical movement, so that row swipes and the system's back swipe still activate.
+  const panGesture = useMemo(
+    () => Gesture.Pan().activeOffsetY(PAN_THRESHOLD).failOffsetX(PAN_THRESHOLD),
+    [],
+  );
+
+  if (visits.length === 0) {
+    return <EmptyDay plan={plan} date={date} />;
+  }
+
+  const isToday = date === plan.today;
+  const origin = isToday ? fix : null;
+  const firstPlannedVisit = visits.find(isPlanned);
+
+  return (
+    <ReorderableList
+      data={visits}
+      keyExtractor={(visit) => visit.id}
+      panGesture={panGesture}
+      onReorder={moveStop}
+      contentContainerStyle={bodyPadding}
+      renderItem={({ item: visit, index }) => (
+        <VisitRow
+          visit={visit}
+          stopNumber={index + 1}
+          caption={describeVisit(
+            visit,
+            findParty(visit.partyType, visit.partyId),
+            origin,
+          )}
+          isNext={isToday && visit === firstPlannedVisit}
+          isLast={index === visits.length - 1}
+          onMarkDone={markDone}
+          onOpenSheet={onOpenSheet}
+        />
+      )}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <DaySummary
+            plan={plan}
+            date={date}
+            origin={origin}
+            onNearestOrder={applyNearestOrder}
+          />
+          <MoveVisitsNotice plan={plan} date={date} onOpenSheet={onOpenSheet} />
+          {isToday && <LocationNotice reason={planText.day.locationReason} />}
+        </View>
+      }
+      ListFooterComponent={
+        firstPlannedVisit && (
+          <AppText
+            variant="caption"
+            color="secondary"
+            align="center"
+            style={styles.hint}
+          >
+            {date > plan.today
+              ? planText.day.futureGestureHint
+              : planText.day.gestureHint}
+          </AppText>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 10, paddingBottom: spacing.md },
+  // The bottom padding lets the last row scroll clear of the Undo toast.
+  hint: { paddingTop: spacing.md, paddingBottom: spacing.xl },
+});

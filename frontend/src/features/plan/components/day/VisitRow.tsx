@@ -1,0 +1,142 @@
+import { memo, type ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { useReorderableDrag } from 'react-native-reorderable-list';
+
+import { Button } from '../../../../components/Button';
+import { CardListCell } from '../../../../components/CardListCell';
+import { Icon } from '../../../../components/Icon';
+import { ListRow } from '../../../../components/ListRow';
+import { Pill } from '../../../../components/Pill';
+import { SyncFailureNotice } from '../../../../components/SyncFailureNotice';
+import { useToday } from '../../../../domain/clock/useToday';
+import { useRecordActions } from '../../../../domain/records/useRecordActions';
+import { VISIT_APPEARANCE } from '../../../../domain/visits/visitAppearance';
+import {
+  getDisplayStatus,
+  isPlanned,
+  isStop,
+} from '../../../../domain/visits/visitStatus';
+import { commonText } from '../../../../locales/common';
+import { getErrorMessage } from '../../../../locales/errors';
+import { planText } from '../../../../locales/plan';
+import type { LocalVisit } from '../../../../services/sync/recordTypes';
+import { sizes, spacing } from '../../../../theme/metrics';
+import { playLightHaptic } from '../../../../utils/haptics';
+import { joinCaption } from '../../../../utils/text';
+import type { OpenSheet } from '../../lib/planSheet';
+import { canEditVisit, canMarkDone } from '../../lib/statusRules';
+import { StopBadge } from '../StopBadge';
+import { NavigateButton } from './NavigateButton';
+import { SwipeableVisit } from './SwipeableVisit';
+import { VisitCaption } from './VisitCaption';
+
+/** Every prop but `visit` is a primitive or stable, so a change to one visit leaves the other rows unrendered. */
+interface VisitRowProps {
+  visit: LocalVisit;
+  stopNumber: number;
+  caption: string;
+  isNext: boolean;
+  isLast: boolean;
+  onMarkDone: (visit: LocalVisit) => Promise<void>;
+  onOpenSheet: OpenSheet;
+}
+
+export const VisitRow = memo(function VisitRow({
+  visit,
+  stopNumber,
+  caption,
+  isNext,
+  isLast,
+  onMarkDone,
+  onOpenSheet,
+}: VisitRowProps): ReactElement {
+  const today = useToday();
+  const drag = useReorderableDrag();
+  const { retryRecord } = useRecordActions();
+  const status = getDisplayStatus(visit, today);
+  const { label: statusLabel, tone } = VISIT_APPEARANCE[status];
+  const isDraggable = canEditVisit(visit, today);
+  const fullCaption = joinCaption(isNext && planText.row.next, caption);
+
+  function startDrag(): void {
+    playLightHaptic();
+    drag();
+  }
+
+  const nextStopButtons = (
+    <>
+      <NavigateButton visit={visit} />
+      <Button
+        size="compact"
+        label={commonText.done}
+        aria-label={planText.row.markDone(visit.partyName)}
+        onPress={() => onMarkDone(visit)}
+      />
+    </>
+  );
+  // Screen readers reorder through Edit, because the handle responds only to a drag.
+  const dragHandle = (
+    <Pressable
+      testID="drag-handle"
+      aria-hidden
+      tabIndex={-1}
+      onPressIn={startDrag}
+      style={styles.dragHandle}
+    >
+      <Icon name="reorder-three-outline" size={22} color="secondary" />
+    </Pressable>
+  );
+
+  return (
+    <CardListCell isFirst={stopNumber === 1} isLast={isLast}>
+      <SwipeableVisit
+        isEnabled={isPlanned(visit)}
+        onDone={canMarkDone(visit, today) ? () => onMarkDone(visit) : undefined}
+        onReschedule={() => onOpenSheet({ type: 'reschedule', visit })}
+        onSkip={() => onOpenSheet({ type: 'skip', visit })}
+      >
+        <ListRow
+          testID="visit-row"
+          title={visit.partyName}
+          subtitle={
+            <VisitCaption caption={fullCaption} syncState={visit.syncState} />
+          }
+          aria-label={joinCaption(
+            visit.partyName,
+            isStop(visit) && planText.row.stop(stopNumber),
+            statusLabel,
+            fullCaption,
+            visit.syncState !== 'synced' &&
+              commonText.syncState[visit.syncState],
+          )}
+          leading={<StopBadge status={status} stopNumber={stopNumber} />}
+          trailing={
+            status !== 'planned' && <Pill label={statusLabel} tone={tone} />
+          }
+          actions={isNext ? nextStopButtons : isDraggable && dragHandle}
+          footer={
+            visit.failure && (
+              <SyncFailureNotice
+                reason={getErrorMessage(visit.failure)}
+                onRetry={() => retryRecord('visit', visit.id)}
+              />
+            )
+          }
+          hasChevron={false}
+          onPress={() => onOpenSheet({ type: 'actions', visit })}
+          onLongPress={isDraggable ? startDrag : undefined}
+        />
+      </SwipeableVisit>
+    </CardListCell>
+  );
+});
+
+const styles = StyleSheet.create({
+  dragHandle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    marginHorizontal: -spacing.sm,
+  },
+});

@@ -1,0 +1,14 @@
+import { z } from 'zod';
+
+export const PLAN_VIEWS = ['day', 'week', 'month'] as const;
+
+export type PlanView = (typeof PLAN_VIEWS)[number];
+
+/** The query parameters of the plan screens. A malformed one is ignored. */
+export const planParamsSchema = z.object({
+  view: z.enum(PLAN_VIEWS).catch('day'),
+  date: z.iso.date().optional().catch(undefined),
+  partyType: z.enum(['retailer', 'stockist']).catch('retailer'),
+  partyId: z.string().optional().catch(undefined),
+  routeId: z.string().optional().catch(undefined),
+});
