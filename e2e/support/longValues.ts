@@ -17,6 +17,16 @@ async function storeLongValues(server: TestServer): Promise<void> {
   await server.runQuery('UPDATE visits SET party_name = $1', [
     LONG_BUSINESS_NAME,
   ]);
+  await server.runQuery('UPDATE routes SET name = $1', [LONG_BUSINESS_NAME]);
+  await server.runQuery('UPDATE stores SET name = $1', [LONG_BUSINESS_NAME]);
+  await server.runQuery('UPDATE stockists SET name = $1, stock_value = $2', [
+    LONG_BUSINESS_NAME,
+    LARGE_AMOUNT,
+  ]);
+  await server.runQuery('UPDATE salesmen SET name = $1', [LONG_PERSON_NAME]);
+  await server.runQuery('UPDATE salesman_activities SET order_value = $1', [
+    LARGE_AMOUNT,
+  ]);
   await server.runQuery('UPDATE orders SET value = $1', [LARGE_AMOUNT]);
   await server.runQuery(
     `UPDATE targets SET category = 'Ayurvedic hair oils, shampoos and conditioners', target_value = $1, achieved_value = $1::numeric / 3

@@ -3,7 +3,7 @@ import { screen, within } from '@testing-library/react-native';
 /** Excludes icons, which are text in the private use area. */
 const READABLE_TEXT = /[^\ue000-\uf8ff]/;
 
-/** Returns the visible texts of each row with `testID`, in screen order. */
+/** Returns the visible texts of each row with `testID`, in mount order. */
 export function listRowTexts(testID: string) {
   return screen.queryAllByTestId(testID).map((row) =>
     within(row)

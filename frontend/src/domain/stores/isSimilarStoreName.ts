@@ -10,21 +10,31 @@ const MIN_WORD_LENGTH = 3;
 const MIN_LENGTH_FOR_ONE_EDIT = 5;
 const MIN_LENGTH_FOR_TWO_EDITS = 10;
 
+/** "Raj's" is normalised to "rajs". */
+const POSSESSIVE_SUFFIX = /(.{3})s$/;
+/** "Sriram" is also written "Sri Ram". */
+const ATTACHED_HONORIFIC = /^sri(?=.{3})/;
+const INDIC_CHARACTER = /[\u0904-\u0d7f]/;
+
 /** Maps the usual Latin spellings of one Indian name to one key: Lakshmi, Laxmi and Lakshmee. */
 function foldSpelling(word: string): string {
   if (word.length < MIN_WORD_LENGTH) {
     return word;
   }
   return word
+    .replace(POSSESSIVE_SUFFIX, '$1')
     .replaceAll('x', 'ks')
     .replaceAll('w', 'v')
     .replaceAll('oo', 'u')
     .replace(/ee|y$/g, 'i')
     .replace(/([bdgkst])h/g, '$1')
-    .replace(/([a-z])\1/g, '$1');
+    .replace(/([a-z])\1/g, '$1')
+    .replace(ATTACHED_HONORIFIC, '');
 }
 
-function countAllowedEdits(wordLength: number): number {
+function countAllowedEdits(word: string): number {
+  // Indic scripts leave the inherent vowel unwritten, so the same name has fewer characters.
+  const wordLength = word.length + (INDIC_CHARACTER.test(word) ? 1 : 0);
   if (wordLength >= MIN_LENGTH_FOR_TWO_EDITS) {
     return 2;
   }
@@ -35,7 +45,7 @@ function isSimilarWord(wordA: string, wordB: string): boolean {
   const [keyA, keyB] = [foldSpelling(wordA), foldSpelling(wordB)];
   return (
     calculateEditDistance(keyA, keyB) <=
-    countAllowedEdits(Math.max(keyA.length, keyB.length))
+    Math.max(countAllowedEdits(keyA), countAllowedEdits(keyB))
   );
 }
 

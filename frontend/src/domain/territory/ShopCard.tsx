@@ -33,7 +33,7 @@ export function ShopCard({
 }: ShopCardProps): ReactElement {
   const route = useRoutesById().get(shop.routeId);
   return (
-    <Card style={styles.card}>
+    <Card testID="shop-card" style={styles.card}>
       <View style={styles.heading}>
         <IconBadge icon="storefront-outline" size="large" />
         <View style={styles.text}>

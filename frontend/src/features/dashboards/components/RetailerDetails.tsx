@@ -3,16 +3,15 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { CardList } from '../../../components/CardList';
 import { EmptyState } from '../../../components/EmptyState';
-import { ErrorState } from '../../../components/ErrorState';
 import { LocationNotice } from '../../../components/LocationNotice';
 import { Notice } from '../../../components/Notice';
+import { QuerySection } from '../../../components/QuerySection';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { SkeletonRows } from '../../../components/Skeleton';
 import { DistanceCaption } from '../../../domain/territory/DistanceCaption';
 import { useRefreshWithFix } from '../../../domain/territory/useRefreshWithFix';
 import { commonText } from '../../../locales/common';
 import { dashboardText } from '../../../locales/dashboards';
-import { getErrorMessage } from '../../../locales/errors';
 import type { RetailerDto } from '../../../services/api/generatedApi';
 import type {
   PagedQueryResult,
@@ -27,34 +26,6 @@ const text = dashboardText.timeline;
 interface RetailerDetailsProps {
   retailer: RetailerDto;
   retailersQuery: QueryResult<unknown>;
-}
-
-function EmptyTimeline({
-  records,
-}: {
-  records: QueryResult<unknown>;
-}): ReactElement {
-  if (records.isLoading) {
-    return <SkeletonRows rowCount={3} />;
-  }
-  return (
-    <Card>
-      {records.data === undefined && records.error ? (
-        <ErrorState
-          message={getErrorMessage(records.error)}
-          onRetry={records.refresh}
-          isCompact
-        />
-      ) : (
-        <EmptyState
-          icon="time-outline"
-          title={text.emptyTitle}
-          message={text.emptyMessage}
-          isCompact
-        />
-      )}
-    </Card>
-  );
 }
 
 function OlderHistoryStatus({
@@ -128,7 +99,20 @@ export function RetailerDetails({
           />
         </>
       }
-      empty={<EmptyTimeline records={records} />}
+      empty={
+        <QuerySection query={records}>
+          {() => (
+            <Card>
+              <EmptyState
+                icon="time-outline"
+                title={text.emptyTitle}
+                message={text.emptyMessage}
+                isCompact
+              />
+            </Card>
+          )}
+        </QuerySection>
+      }
       footer={
         <>
           <OlderHistoryStatus history={history} />

@@ -1,4 +1,5 @@
-import { useMemo, type ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { CardList } from '../../../components/CardList';
 import { LocationNotice } from '../../../components/LocationNotice';
 import { QueryView } from '../../../components/QueryView';
@@ -54,6 +55,11 @@ export function RetailersTab({
     searchText,
   );
 
+  const listRef = useRef<FlashListRef<(typeof matches)[number]>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [filter, searchText]);
+
   const header = matches.length > 0 && (
     <>
       <LocationNotice reason={territoryText.locationReason} />
@@ -78,6 +84,7 @@ export function RetailersTab({
       <QueryView query={query}>
         {() => (
           <CardList
+            listRef={listRef}
             items={matches}
             getKey={({ item }) => item.id}
             renderRow={(entry) => (

@@ -66,6 +66,8 @@ export function SalesmenTab({
       <QueryView query={query}>
         {() => (
           <CardList
+            // A new order starts again from the top.
+            key={sortKey}
             items={matches}
             getKey={(salesman) => salesman.id}
             renderRow={(salesman) => (

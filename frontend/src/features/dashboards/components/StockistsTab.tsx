@@ -15,6 +15,7 @@ import {
   sortNearestFirst,
   type WithDistance,
 } from '../../../utils/nearestFirst';
+import { sumBy } from '../../../utils/sumBy';
 import { joinCaption } from '../../../utils/text';
 import { useSearchResults } from '../../../utils/useSearchResults';
 import type { DashboardFilters } from '../hooks/useDashboardFilters';
@@ -42,10 +43,7 @@ export function StockistsTab({
     getSearchText,
     filters.searchText,
   );
-  const totalStockValue = matches.reduce(
-    (total, { item }) => total + item.stockValue,
-    0,
-  );
+  const totalStockValue = sumBy(matches, ({ item }) => item.stockValue);
 
   return (
     <QueryView query={query}>

@@ -1,5 +1,6 @@
 import type { SalesmanDto } from '../../../services/api/generatedApi';
 import { calculatePercent } from '../../../utils/percent';
+import { sumBy } from '../../../utils/sumBy';
 import { compareNames } from '../../../utils/text';
 
 export const SALESMAN_SORT_KEYS = [
@@ -52,12 +53,9 @@ export function sortSalesmen(
 export function sumActivity(
   salesmen: readonly ActivityCounters[],
 ): ActivityCounters {
-  return salesmen.reduce(
-    (total, salesman) => ({
-      calls: total.calls + salesman.calls,
-      productiveCalls: total.productiveCalls + salesman.productiveCalls,
-      orderValue: total.orderValue + salesman.orderValue,
-    }),
-    { calls: 0, productiveCalls: 0, orderValue: 0 },
-  );
+  return {
+    calls: sumBy(salesmen, (salesman) => salesman.calls),
+    productiveCalls: sumBy(salesmen, (salesman) => salesman.productiveCalls),
+    orderValue: sumBy(salesmen, (salesman) => salesman.orderValue),
+  };
 }

@@ -43,6 +43,8 @@ export function RoutesScreen(): ReactElement {
       <QueryView query={query}>
         {() => (
           <CardList
+            // The first fix reorders the list, which then starts again from the nearest route.
+            key={fix ? 'nearestFirst' : 'byName'}
             items={matches}
             getKey={({ item }) => item.id}
             renderRow={(entry) => (
