@@ -33,11 +33,23 @@ function readTextField(body: unknown, fieldName: string): string {
   return text;
 }
 
+/** Throws unless the response is a definite acceptance or rejection. */
+export function parseDmsResponse(status: number, bodyText: string): DmsResult {
+  if (status >= 200 && status < 300) {
+    return { dmsCode: readTextField(JSON.parse(bodyText), 'dmsCode') };
+  }
+  if (status === REJECTION_STATUS) {
+    return {
+      rejectReason: readTextField(JSON.parse(bodyText), 'rejectReason'),
+    };
+  }
+  throw new Error(`DMS responded with status ${status}`);
+}
+
 @Injectable()
 export class DmsClient {
   constructor(private readonly config: AppConfig) {}
 
-  /** Throws unless the response is a definite acceptance or rejection. */
   async submitStore(submission: DmsSubmission): Promise<DmsResult> {
     const { dmsBaseUrl, dmsApiKey, dmsTimeoutMs } = this.config;
     const response = await fetch(`${dmsBaseUrl}/stores`, {
@@ -52,16 +64,6 @@ export class DmsClient {
       redirect: 'manual',
       signal: AbortSignal.timeout(dmsTimeoutMs),
     });
-    const bodyText = await response.text();
-
-    if (response.ok) {
-      return { dmsCode: readTextField(JSON.parse(bodyText), 'dmsCode') };
-    }
-    if (response.status === REJECTION_STATUS) {
-      return {
-        rejectReason: readTextField(JSON.parse(bodyText), 'rejectReason'),
-      };
-    }
-    throw new Error(`DMS responded with status ${response.status}`);
+    return parseDmsResponse(response.status, await response.text());
   }
 }

@@ -7,7 +7,7 @@ import {
 } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { Observable, type Subscriber } from 'rxjs';
-import { Repository } from 'typeorm';
+import { Any, MoreThan, Repository } from 'typeorm';
 import type { AuthenticatedUser } from '../auth/authenticated-user.js';
 import { Session } from '../auth/session.entity.js';
 import { ApiException } from '../common/errors/api.exception.js';
@@ -117,9 +117,7 @@ export class EventsService implements OnModuleInit, OnModuleDestroy {
       .createQueryBuilder('session')
       .select('session.id', 'id')
       .innerJoin(User, 'owner', 'owner.id = session.userId AND owner.isActive')
-      .where('session.id = ANY(:sessionIds) AND session.expiresAt > now()', {
-        sessionIds,
-      })
+      .where({ id: Any(sessionIds), expiresAt: MoreThan(new Date()) })
       .getRawMany<{ id: string }>();
     return new Set(rows.map(({ id }) => id));
   }

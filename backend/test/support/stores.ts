@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import type { Test } from 'supertest';
+import type { StoreDto } from '../../src/stores/dto/store.dto.js';
+import { fetchJson } from './reads.js';
+import type { FormFields } from './record-requests.js';
+import { createRoute } from './territory.js';
+import type { TestServer } from './test-server.js';
+import { createSupervisor, type TestUser } from './users.js';
+
+/** One supervisor's requests for one store, which does not exist until it is posted. */
+export interface StoreClient {
+  user: TestUser;
+  id: string;
+  routeId: string;
+  postStore: (fields?: FormFields) => Test;
+  /** A post that must succeed. */
+  saveStore: (fields?: FormFields) => Promise<StoreDto>;
+  fetchStore: () => Promise<StoreDto>;
+  deleteStore: (baseRevision: number) => Test;
+}
+
+export async function createStoreClient(
+  server: TestServer,
+): Promise<StoreClient> {
+  const user = await createSupervisor(server);
+  const { id: routeId } = await createRoute(server, { userId: user.id });
+  const id = randomUUID();
+
+  function postStore(fields: FormFields = {}): Test {
+    return user.http.post('/stores').field({
+      id,
+      routeId,
+      baseRevision: 0,
+      name: 'Anand Traders',
+      ownerLabel: 'Owner',
+      channel: 'Kirana',
+      address: '14 Canal Bank Road',
+      lat: 13.0067,
+      lng: 80.2571,
+      createdAt: '2026-06-10T11:00:00+05:30',
+      ...fields,
+    });
+  }
+
+  return {
+    user,
+    id,
+    routeId,
+    postStore,
+    saveStore: async (fields) =>
+      (await postStore(fields).expect(200)).body as StoreDto,
+    fetchStore: () => fetchJson(user, `/stores/${id}`),
+    deleteStore: (baseRevision) =>
+      user.http.delete(`/stores/${id}`).query({ baseRevision }),
+  };
+}
+
+export async function countForwardingJobs(
+  server: TestServer,
+  submissionId: string,
+): Promise<number> {
+  const jobs = await server.database.query<unknown[]>(
+    'SELECT id FROM graphile_worker.jobs WHERE key = $1',
+    [submissionId],
+  );
+  return jobs.length;
+}
