@@ -34,14 +34,14 @@ const FORM_TEXT_FIELDS = {
 };
 const FORM_NUMBER_FIELDS = ['baseRevision', 'lat', 'lng', 'accuracyMeters'];
 
-/** A photo's server id derives from its file name, so a replay yields the same ids. */
+/** A photo's server id is its local id in upper case: distinct from it, yet the same on a replay. */
 function listPhotoIds(form: FormData, fieldName: string): unknown[] {
   const fileNames = form
     .getAll(fieldName)
     .map((part) => (typeof part === 'string' ? part : part.name));
   return [
     ...form.getAll('keptPhotoIds'),
-    ...fileNames.map((fileName) => `uploaded-${fileName}`),
+    ...fileNames.map((fileName) => fileName.replace('.jpg', '').toUpperCase()),
   ];
 }
 

@@ -1,0 +1,189 @@
+import {
+  buildRetailer,
+  buildRoute,
+  buildStore,
+} from '../../../../dev/fakes/api/builders';
+import { FakeApiServer } from '../../../../dev/fakes/api/FakeApiServer';
+import { MemoryStorage } from '../../../../dev/fakes/MemoryStorage';
+import {
+  advanceClock,
+  createSignedInPhone,
+  HOUR_MS,
+  installFakeClock,
+  MINUTE_MS,
+  type TestPhone,
+} from '../../../test/TestPhone';
+import { api } from '../../services/api/generatedApi';
+
+let server: FakeApiServer;
+let phone: TestPhone;
+
+beforeEach(async () => {
+  installFakeClock();
+  server = new FakeApiServer();
+  server.data.routes = [buildRoute({ name: 'Mint Street' })];
+  server.data.retailers = [buildRetailer({ name: 'Lakshmi Stores' })];
+  phone = await createSignedInPhone(server);
+});
+
+/** Subscribes to the routes as an open screen does, and returns a function that reads them. */
+async function subscribeToRoutes() {
+  void phone.store.dispatch(api.endpoints.getRoutes.initiate());
+  await advanceClock();
+  return () => api.endpoints.getRoutes.select()(phone.store.getState()).data;
+}
+
+async function readRetailersOffline() {
+  await phone.setOnline(false);
+  await phone.killAndRestart();
+  const { data } = await phone.store.dispatch(
+    api.endpoints.getRetailers.initiate(),
+  );
+  return data;
+}
+
+describe('prefetch', () => {
+  it('takes 14 requests at sign-in', () => {
+    expect(server.requests).toHaveLength(14);
+  });
+
+  it('makes a list that was never opened available offline', async () => {
+    expect(await readRetailersOffline()).toMatchObject([
+      { name: 'Lakshmi Stores' },
+    ]);
+  });
+
+  it('gets 304 for every request when nothing has changed', async () => {
+    server.requests.length = 0;
+
+    await phone.killAndRestart();
+
+    expect(server.requests.map(({ status }) => status)).toEqual(
+      Array(13).fill(304),
+    );
+  });
+
+  it('does not read the stored retailers at a cold start', async () => {
+    const storage = new MemoryStorage(phone.storage.values);
+    const multiGet = jest.spyOn(storage, 'multiGet');
+
+    await phone.killAndRestart(storage);
+
+    expect(multiGet.mock.calls.join()).toContain('chunks/routes');
+    expect(multiGet.mock.calls.join()).not.toContain('chunks/retailers');
+  });
+
+  it('is not repeated after a short absence', async () => {
+    server.requests.length = 0;
+
+    await phone.returnToForeground(MINUTE_MS);
+
+    expect(server.requests).toEqual([]);
+  });
+});
+
+describe('the read cache', () => {
+  it('provides data before a slow response arrives', async () => {
+    server.addFault({ delayMs: MINUTE_MS });
+    await phone.killAndRestart();
+
+    const getRoutes = await subscribeToRoutes();
+
+    expect(getRoutes()).toMatchObject([{ name: 'Mint Street' }]);
+  });
+
+  it('is unchanged when a proxy answers 200 with HTML', async () => {
+    const expectedValues = new Map(phone.storage.values);
+    server.addFault({ status: 200, body: '<html>Sign in to Wi-Fi</html>' });
+
+    await phone.returnToForeground(HOUR_MS);
+
+    expect(phone.storage.values).toEqual(expectedValues);
+  });
+
+  it('still provides the response when it cannot be stored', async () => {
+    const getRoutes = await subscribeToRoutes();
+    server.data.routes = [buildRoute({ name: 'Evening Bazaar' })];
+    phone.storage.isWriteFailing = () => true;
+
+    await phone.returnToForeground();
+
+    expect(getRoutes()).toMatchObject([{ name: 'Evening Bazaar' }]);
+  });
+});
+
+describe('push', () => {
+  it('stores changed retailers although no screen shows them', async () => {
+    server.data.retailers = [buildRetailer({ name: 'Anand Traders' })];
+
+    phone.pushService.emit({ type: 'territory' });
+    await advanceClock();
+
+    expect(await readRetailersOffline()).toMatchObject([
+      { name: 'Anand Traders' },
+    ]);
+  });
+
+  it("brings a store's DMS result to the local record", async () => {
+    await phone.saveRecord('store', { id: 'store-1' });
+    server.addRecords('store', [
+      buildStore({
+        id: 'store-1',
+        revision: 2,
+        state: 'synced',
+        dmsCode: 'DMS-1',
+      }),
+    ]);
+
+    phone.pushService.emit({ type: 'stores' });
+    await advanceClock();
+
+    expect(phone.getRecords('store')).toMatchObject([
+      { serverCopy: { dmsCode: 'DMS-1' } },
+    ]);
+  });
+
+  it('refetches the open screen after the stream reconnects', async () => {
+    const getRoutes = await subscribeToRoutes();
+    phone.pushService.setConnected(false);
+    server.data.routes = [buildRoute({ name: 'Evening Bazaar' })];
+
+    phone.pushService.setConnected(true);
+    await advanceClock();
+
+    expect(getRoutes()).toMatchObject([{ name: 'Evening Bazaar' }]);
+  });
+
+  it.each([
+    ['in the background', () => phone.sessionManager.setForeground(false)],
+    ['while offline', () => phone.setOnline(false)],
+    ['after sign-out', () => phone.sessionManager.signOut()],
+  ])('is unregistered %s', async (_name, changeState) => {
+    await changeState();
+
+    expect(phone.pushService.isRegistered).toBe(false);
+  });
+});
+
+it.each([
+  [10, 0],
+  [11, 11],
+  [-90, -90],
+])(
+  'reports a phone clock that is %i minutes ahead of the server as %i',
+  async (offsetMinutes, expectedMinutes) => {
+    const date = new Date(Date.now() - offsetMinutes * MINUTE_MS).toUTCString();
+    server.addFault({
+      path: '/stores',
+      status: 200,
+      body: [],
+      headers: { date },
+    });
+
+    await phone.startRefresh('store');
+
+    expect(phone.store.getState().connectivity.clockOffsetMinutes).toBe(
+      expectedMinutes,
+    );
+  },
+);
