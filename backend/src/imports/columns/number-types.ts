@@ -1,4 +1,5 @@
 import { InvalidCellError } from '../import-errors.js';
+import type { Cell } from '../readers/sheet.js';
 import type { CellParser, ColumnContext, ColumnType } from './column.js';
 
 const MAX_AMOUNT = 999_999_999_999.99;
@@ -22,18 +23,23 @@ function matchNumber(text: string, pattern: RegExp): number | undefined {
   return Number(`${integerPart.replace(/\D/g, '')}.${fractionPart}`);
 }
 
+function isUsedForDecimals(separator: string, cells: Cell[]): boolean {
+  const pattern = new RegExp(`\\d[${separator}](?:\\d{1,2}|\\d{4,})\\D*$`);
+  return cells.some((cell) => typeof cell === 'string' && pattern.test(cell));
+}
+
 /**
- * "1,234" and "1.234" fit both notations. The separator counts as grouping
- * only if the company's locale groups with it and no other value in the
- * column uses it for decimals.
+ * "1,234" and "1.234" fit both notations. The column's other values decide
+ * which separator groups digits; without such values the company's locale does.
  */
 function findGroupSeparator({ locale, cells }: ColumnContext): string | null {
-  const separator = (1.5).toLocaleString(locale).includes(',') ? '.' : ',';
-  const decimalUse = new RegExp(`\\d[${separator}](?:\\d{1,2}|\\d{4,})\\D*$`);
-  const isUsedForDecimals = cells.some(
-    (cell) => typeof cell === 'string' && decimalUse.test(cell),
-  );
-  return isUsedForDecimals ? null : separator;
+  const hasDecimalPoints = isUsedForDecimals('.', cells);
+  const hasDecimalCommas = isUsedForDecimals(',', cells);
+  if (hasDecimalPoints && hasDecimalCommas) return null;
+  if (hasDecimalPoints) return ',';
+  return hasDecimalCommas || (1.5).toLocaleString(locale).includes(',')
+    ? '.'
+    : ',';
 }
 
 function parseUnsigned(text: string, groupSeparator: string | null): number {
@@ -166,11 +172,11 @@ function createCoordinateType(
   negativeSuffix: string,
 ): ColumnType<number> {
   const pattern = new RegExp(
-    `^([-+]?\\d+(?:[.,]\\d+)?) ?°? ?(?:${positiveSuffix}|(${negativeSuffix}))?$`,
+    `^([-+]?\\d+(?:[.,]\\d+)?(?:e[-+]\\d+)?) ?°? ?(?:${positiveSuffix}|(${negativeSuffix}))?$`,
     'i',
   );
   const parseDegrees = (text: string): number => {
-    const match = pattern.exec(text);
+    const match = pattern.exec(text.normalize('NFKC'));
     if (!match) return NaN;
     const degrees = Number(match[1].replace(',', '.'));
     return match[2] ? -Math.abs(degrees) : degrees;

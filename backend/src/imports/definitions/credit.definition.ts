@@ -47,7 +47,7 @@ export const creditDefinition: ImportDefinition<typeof columns> = {
   async clearAbsentRecords(listedIds, { manager, asOf, countRows }) {
     const isAbsent = {
       id: Not(Any(listedIds)),
-      creditAsOf: Or<Date>(IsNull(), LessThanOrEqual(asOf)),
+      creditAsOf: Or(IsNull(), LessThanOrEqual(asOf)),
     };
     const distributors = await manager.findBy(Distributor, isAbsent);
     await manager.update(Distributor, isAbsent, {

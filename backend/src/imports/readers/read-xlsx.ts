@@ -1,3 +1,4 @@
+import { finished } from 'node:stream/promises';
 import type { CellValue, Workbook, Worksheet } from 'exceljs';
 import yauzl from 'yauzl';
 import {
@@ -14,13 +15,17 @@ const IGNORED_NODES = [
   'conditionalFormatting',
 ];
 
-async function getUncompressedSize(content: Buffer): Promise<number> {
+/** Inflates each entry without keeping it, because yauzl then verifies the size that the entry declares. */
+async function exceedsUncompressedLimit(content: Buffer): Promise<boolean> {
   const archive = await yauzl.fromBufferPromise(content);
   let byteCount = 0;
   for await (const entry of archive.eachEntry()) {
     byteCount += entry.uncompressedSize;
+    if (byteCount > MAX_UNCOMPRESSED_BYTES) return true;
+    const stream = await archive.openReadStreamPromise(entry);
+    await finished(stream.resume());
   }
-  return byteCount;
+  return false;
 }
 
 async function loadWorkbook(content: Buffer): Promise<Workbook> {
@@ -31,13 +36,24 @@ async function loadWorkbook(content: Buffer): Promise<Workbook> {
   });
 }
 
+/** Tally stores every balance as a positive number, with Dr or Cr only in the number format. */
+function findLedgerSide(format: string): string | undefined {
+  return /[DC]r\b/i.exec(format.replace(/["\\]/g, ''))?.[0];
+}
+
+function readText(value: string, numberFormat: string): Cell {
+  const text = cleanText(value);
+  const ledgerSide = findLedgerSide(numberFormat.split(';')[0]);
+  return ledgerSide && /^[\d., ]+$/.test(text) ? `${text} ${ledgerSide}` : text;
+}
+
 /** Applies the two kinds of number format that carry data: Dr/Cr and zero padding. */
 function readNumber(value: number, numberFormat: string): Cell {
   const [positiveFormat, negativeFormat = positiveFormat] =
     numberFormat.split(';');
   const format = value < 0 ? negativeFormat : positiveFormat;
 
-  const ledgerSide = /[DC]r\b/i.exec(format.replace(/["\\]/g, ''))?.[0];
+  const ledgerSide = findLedgerSide(format);
   if (ledgerSide) {
     // A format with its own negative section displays no minus sign.
     const displayedValue = format === positiveFormat ? value : -value;
@@ -59,15 +75,15 @@ function readDate(value: Date): Cell {
 function readValue(value: CellValue, numberFormat = ''): Cell {
   if (value === null || value === undefined) return '';
   if (typeof value === 'number') return readNumber(value, numberFormat);
-  if (typeof value !== 'object') return cleanText(String(value));
+  if (typeof value !== 'object') return readText(String(value), numberFormat);
   if (value instanceof Date) return readDate(value);
   if ('error' in value) return value.error;
   if ('hyperlink' in value) return readValue(value.text);
   if ('richText' in value) {
     return cleanText(value.richText.map((run) => run.text).join(''));
   }
-  // A formula whose result was never calculated.
-  return '#FORMULA!';
+  // A formula whose result is empty.
+  return '';
 }
 
 function readWorksheet(worksheet: Worksheet): Sheet {
@@ -91,12 +107,9 @@ function rejectUnreadableWorkbook(): never {
 
 /** Returns the visible sheets of a workbook. */
 export async function readXlsx(content: Buffer): Promise<Sheet[]> {
-  const byteCount = await getUncompressedSize(content).catch(
-    rejectUnreadableWorkbook,
-  );
-  if (byteCount > MAX_UNCOMPRESSED_BYTES) {
+  if (await exceedsUncompressedLimit(content).catch(rejectUnreadableWorkbook)) {
     throw new FileTooLargeException(
-      `The workbook is ${formatMegabytes(byteCount)} uncompressed; the limit is ${formatMegabytes(MAX_UNCOMPRESSED_BYTES)}. Save it as CSV UTF-8 or split it`,
+      `The workbook is larger than ${formatMegabytes(MAX_UNCOMPRESSED_BYTES)} uncompressed. Save it as CSV UTF-8 or split it`,
     );
   }
   const workbook = await loadWorkbook(content).catch(rejectUnreadableWorkbook);

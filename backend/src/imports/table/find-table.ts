@@ -68,6 +68,19 @@ function explainMissingHeader(candidates: Table[], columns: Columns): string {
   return `Required columns are missing: ${missingNames}. The closest header row has ${headers}`;
 }
 
+/** A master can have both "Channel" and "Outlet Type". For an optional column, its own name wins. */
+function removeShadowedAliases(columns: TableColumn[]): TableColumn[] {
+  const hasOwnName = ({ name, header }: TableColumn): boolean =>
+    normalizeHeader(name) === normalizeHeader(header);
+  const ownNames = columns.filter(hasOwnName).map(({ name }) => name);
+  return columns.filter(
+    (match) =>
+      hasOwnName(match) ||
+      match.column.whenEmpty === 'reject' ||
+      !ownNames.includes(match.name),
+  );
+}
+
 function assertDistinctColumns(table: Table): void {
   for (const { name } of table.columns) {
     const headers = table.columns
@@ -118,6 +131,10 @@ export async function findTable(
       `The sheets ${quoteAll([...sheetNames])} all have the required columns. Keep one, and hide or remove the others`,
     );
   }
-  assertDistinctColumns(tables[0]);
-  return tables[0];
+  const table = {
+    ...tables[0],
+    columns: removeShadowedAliases(tables[0].columns),
+  };
+  assertDistinctColumns(table);
+  return table;
 }

@@ -38,7 +38,7 @@ function parseCell(
   }
   if (typeof cell === 'string' && SPREADSHEET_ERROR.test(cell)) {
     throw new InvalidCellError(
-      'is a spreadsheet error, a formula without a result or a nested value',
+      'is a spreadsheet error, or a nested JSON value',
     );
   }
   return parse(cell);

@@ -15,8 +15,9 @@ export interface DataRow {
 const TOTAL_LABEL = /^(?:grand|net|sub)?[ -]?totals?\W*$/i;
 const GROUP_TOTAL_LABEL =
   /(?:^| )(?:sub-?)?totals?\W*$|^(?:grand )?totals? (?:for |of |rows|records|\()/i;
+// The lookahead spares place names, as in "Outlets in Thousand Lights".
 const SCALE_NOTE =
-  /(?:\b(?:in|rs\.?|inr)|[(\p{Sc}]) ?(?:lakhs?|lacs?|crores?|thousands?|millions?|['’]?000s?)\b/iu;
+  /(?:^|\b(?:in|rs\.?|inr)|[(\p{Sc}]) ?(?:(?:lakh|lac|crore|thousand|million|['’]000)s?|(?<=in )cr)\b(?! (?!of |rupees)\p{L})/iu;
 
 /** A key such as the category "Colgate Total" is data; a group's total lacks part of the key. */
 function isTotalRow(cells: Cell[], keyIndexes: number[]): boolean {
@@ -27,15 +28,12 @@ function isTotalRow(cells: Cell[], keyIndexes: number[]): boolean {
   );
 }
 
-/** A title such as "Rs. in lakhs" would make every amount wrong by its factor. */
-function assertUnscaledAmounts({ sheet, headerIndex }: Table): void {
-  const note = sheet.rows
-    .slice(0, headerIndex)
-    .flat()
-    .find((cell) => SCALE_NOTE.test(String(cell)));
+/** A title or units row such as "Rs. in lakhs" would make every amount wrong by its factor. */
+function assertNoScaleNote(cells: Cell[], rowNumber: number): void {
+  const note = cells.find((cell) => SCALE_NOTE.test(String(cell)));
   if (note !== undefined) {
     throw new InvalidFileException(
-      `The title "${note}" says that the figures are scaled. Write the full amounts and remove that title`,
+      `"${note}" in row ${rowNumber} says that the figures are scaled. Write the full amounts and remove that row`,
     );
   }
 }
@@ -79,7 +77,6 @@ export function selectDataRows(
   keyColumns: string[],
   reporter: ImportReporter,
 ): DataRow[] {
-  assertUnscaledAmounts(table);
   const { sheet, headerIndex, columns } = table;
   const keyIndexes = columns
     .filter(({ name }) => keyColumns.includes(name))
@@ -87,12 +84,21 @@ export function selectDataRows(
 
   const rows: DataRow[] = [];
   sheet.rows.forEach((cells, rowIndex) => {
-    if (rowIndex <= headerIndex || cells.every(isEmptyCell)) return;
+    if (cells.every(isEmptyCell)) return;
     const rowNumber = rowIndex + sheet.firstRowNumber;
+    if (rowIndex < headerIndex || isEmptyCell(cells[keyIndexes[0]]))
+      assertNoScaleNote(cells, rowNumber);
+    if (rowIndex <= headerIndex) return;
+
     if (isTotalRow(cells, keyIndexes)) {
       reporter.addWarning('Ignored a total row', rowNumber);
     } else if (columns.every(({ index, header }) => cells[index] === header)) {
       reporter.addWarning('Ignored a repeated header', rowNumber);
+    } else if (columns.every(({ index }) => isEmptyCell(cells[index]))) {
+      reporter.addWarning(
+        'Ignored a row with no value in a known column',
+        rowNumber,
+      );
     } else {
       rows.push({ rowNumber, cells });
     }
