@@ -1,9 +1,11 @@
 import { ConsoleLogger } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
+import { DataSource } from 'typeorm';
 import { AppModule } from './app.module.js';
 import { loadAppConfig } from './config/load-app-config.js';
 import { configureApp } from './configure-app.js';
+import { assertMigrated } from './database/assert-migrated.js';
 
 // Longer than the usual 60 seconds of a proxy, which would otherwise reuse a closing connection.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
@@ -17,6 +19,7 @@ async function startServer(): Promise<void> {
     bodyParser: false,
     abortOnError: false,
   });
+  await assertMigrated(app.get(DataSource));
   configureApp(app);
   app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   app.enableShutdownHooks(['SIGTERM', 'SIGINT'], { useProcessExit: true });

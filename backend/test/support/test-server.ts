@@ -1,3 +1,4 @@
+import type { Type } from '@nestjs/common';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { Test } from '@nestjs/testing';
 import supertest, { type Agent } from 'supertest';
@@ -25,8 +26,12 @@ export interface TestServer {
 /** Starts the whole application on a free loopback port. The caller closes `app`. */
 export async function startTestServer(
   environment: Environment,
+  extraControllers: Type[] = [],
 ): Promise<TestServer> {
-  const module = await Test.createTestingModule({ imports: [AppModule] })
+  const module = await Test.createTestingModule({
+    imports: [AppModule],
+    controllers: extraControllers,
+  })
     .overrideProvider(AppConfig)
     .useValue(loadAppConfig(environment))
     .compile();

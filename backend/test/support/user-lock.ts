@@ -1,0 +1,28 @@
+import pg from 'pg';
+import { expect } from 'vitest';
+
+export interface UserLock {
+  waitUntilRequestBlocks: () => Promise<void>;
+  release: () => Promise<void>;
+}
+
+/** Locks every user row, which holds any record write in the middle of its transaction. */
+export async function lockUsers(databaseUrl: string): Promise<UserLock> {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  await client.query('BEGIN; SELECT FROM users FOR NO KEY UPDATE');
+
+  async function countBlockedQueries(): Promise<number | null> {
+    const { rowCount } = await client.query(
+      'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))',
+    );
+    return rowCount;
+  }
+
+  return {
+    waitUntilRequestBlocks: async () => {
+      await expect.poll(countBlockedQueries).toBe(1);
+    },
+    release: () => client.end(),
+  };
+}
