@@ -20,7 +20,9 @@ export const teamText = {
     insights: 'Insights',
     outOfStock: (insightCount: number) => `${insightCount} out of stock`,
     feedCaption: 'From the field',
-    attendanceCaption: (percent: string) => `${percent} this month`,
+    attendance: 'Attendance',
+    attendanceCaption: (percent: string, monthName: string) =>
+      `${percent} in ${monthName}`,
     attendanceFallbackCaption: 'Day by day',
     overviewCaption: 'Target, coverage and attendance in your region',
     supervisors: 'Supervisors',
@@ -28,6 +30,7 @@ export const teamText = {
     visitProgress: (doneCount: number, totalCount: number) =>
       `${doneCount}/${totalCount} visits`,
     noVisits: 'no visits planned',
+    onLeave: 'On leave',
   },
   feed: {
     typeFilter: 'Filter by type',
@@ -55,8 +58,8 @@ export const teamText = {
     loadOlder: 'Show older',
   },
   attendance: {
-    title: 'Team attendance',
     subject: 'Your team',
+    progressLabel: 'Share of working days present',
     ratio: (presentDayCount: number, workingDayCount: number) =>
       `${presentDayCount} of ${formatCount(workingDayCount, 'working day', 'working days')}`,
     symbols: {

@@ -17,7 +17,6 @@ import {
 
 const BAR_HEIGHT = 14;
 const BAR_RADIUS = 5;
-const TARGET_MARK_WIDTH = 2;
 
 /** All bars share one money scale, so the longest empty track is the largest gap. */
 export function CategoryChart({
@@ -113,14 +112,6 @@ function CategoryBar({
           rx={BAR_RADIUS}
           fill={tones[tone].fill}
         />
-        {targetValue > 0 && achievedValue > targetValue && (
-          <Rect
-            x={toLength(targetValue)}
-            width={TARGET_MARK_WIDTH}
-            height={BAR_HEIGHT}
-            fill={colors.surface}
-          />
-        )}
       </Svg>
     </View>
   );

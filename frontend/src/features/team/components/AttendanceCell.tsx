@@ -5,15 +5,25 @@ import { teamText } from '../../../locales/team';
 import { useTheme } from '../../../theme/useTheme';
 import { GRID_APPEARANCE, type GridStatus } from '../lib/attendanceGrid';
 
-/** The symbol does not scale with the text size: the cell's width is fixed by the grid. */
-export function AttendanceCell({
-  status,
-}: {
+interface AttendanceCellProps {
+  dayNumber: number;
   status: GridStatus | null;
-}): ReactElement {
-  const { colors, tones } = useTheme();
+}
+
+/** A present day is its number on a fill and a blank day its number alone; exceptions stand out as symbols. */
+export function AttendanceCell({
+  dayNumber,
+  status,
+}: AttendanceCellProps): ReactElement {
+  const { tones } = useTheme();
   if (status === null) {
-    return <View style={[styles.cell, { borderColor: colors.border }]} />;
+    return (
+      <View style={styles.cell}>
+        <AppText variant="small" color="secondary">
+          {dayNumber}
+        </AppText>
+      </View>
+    );
   }
   const { tone } = GRID_APPEARANCE[status];
   const { tint, fill } = tones[tone];
@@ -21,14 +31,12 @@ export function AttendanceCell({
     <View
       style={[
         styles.cell,
-        {
-          backgroundColor: tint,
-          borderColor: status === 'notMarked' ? fill : tint,
-        },
+        status === 'notMarked' && styles.outlined,
+        { backgroundColor: tint, borderColor: fill },
       ]}
     >
-      <AppText variant="smallStrong" color={tone} allowFontScaling={false}>
-        {teamText.attendance.symbols[status]}
+      <AppText variant="smallStrong" color={tone}>
+        {status === 'present' ? dayNumber : teamText.attendance.symbols[status]}
       </AppText>
     </View>
   );
@@ -36,10 +44,11 @@ export function AttendanceCell({
 
 const styles = StyleSheet.create({
   cell: {
-    height: 22,
+    minWidth: 22,
+    height: 24,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 1,
-    borderRadius: 6,
+    borderRadius: 7,
   },
+  outlined: { borderWidth: 1 },
 });

@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
 import { ListRowContent } from '../../../components/ListRow';
 import { useListRowStyles } from '../../../components/ListRow.styles';
 import { Touchable } from '../../../components/Touchable';
@@ -19,8 +18,8 @@ import {
 } from '../lib/attendanceGrid';
 import { AttendanceCell } from './AttendanceCell';
 
-/** A month fits two lines, so the grid needs no sideways scrolling. */
-const COLUMN_COUNT = 16;
+/** A month fits three lines, so the grid needs no sideways scrolling. */
+const COLUMN_COUNT = 11;
 
 interface AttendanceGridRowProps {
   member: TeamAttendanceDto;
@@ -71,15 +70,7 @@ export const AttendanceGridRow = memo(function AttendanceGridRow({
       <View aria-hidden style={styles.days}>
         {days.map(({ date, status }, index) => (
           <View key={date} style={styles.day}>
-            <AppText
-              variant={date === today ? 'smallStrong' : 'small'}
-              color={date === today ? 'primary' : 'secondary'}
-              align="center"
-              allowFontScaling={false}
-            >
-              {index + 1}
-            </AppText>
-            <AttendanceCell status={status} />
+            <AttendanceCell dayNumber={index + 1} status={status} />
           </View>
         ))}
       </View>
@@ -100,8 +91,8 @@ const styles = StyleSheet.create({
   days: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    rowGap: spacing.xs,
-    marginTop: -spacing.sm,
+    rowGap: spacing.xxs,
+    marginTop: -spacing.xs,
     paddingHorizontal: 15,
     paddingBottom: spacing.lg,
   },

@@ -10,9 +10,7 @@ export function AttendanceLegend(): ReactElement {
     <View aria-hidden style={styles.legend}>
       {GRID_STATUSES.map((status) => (
         <View key={status} style={styles.entry}>
-          <View style={styles.symbol}>
-            <AttendanceCell status={status} />
-          </View>
+          <AttendanceCell dayNumber={1} status={status} />
           <AppText variant="small" color="secondary">
             {GRID_APPEARANCE[status].label}
           </AppText>
@@ -30,5 +28,4 @@ const styles = StyleSheet.create({
     rowGap: 6,
   },
   entry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  symbol: { width: 20 },
 });

@@ -25,7 +25,7 @@ export function AttendanceTotalCard({
         </AppText>
       </SplitRow>
       <ProgressBar
-        label={teamText.attendance.title}
+        label={teamText.attendance.progressLabel}
         percent={total.percent}
         tone="info"
       />

@@ -2,7 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SCREEN_LINKS } from '../../../components/screenLinks';
 import { Tile, TileGrid } from '../../../components/Tile';
+import { useToday } from '../../../domain/clock/useToday';
 import { teamText } from '../../../locales/team';
+import { formatDate } from '../../../utils/dateFormat';
 import { formatPercent } from '../../../utils/percent';
 
 interface TeamTilesProps {
@@ -14,6 +16,7 @@ export function TeamTiles({
   outOfStockCount,
   attendancePercent,
 }: TeamTilesProps): ReactElement {
+  const today = useToday();
   const text = teamText.home;
   const tiles = [
     {
@@ -25,10 +28,14 @@ export function TeamTiles({
     },
     {
       ...SCREEN_LINKS.teamAttendance,
+      title: text.attendance,
       caption:
         attendancePercent === null
           ? text.attendanceFallbackCaption
-          : text.attendanceCaption(formatPercent(attendancePercent)),
+          : text.attendanceCaption(
+              formatPercent(attendancePercent),
+              formatDate(today, 'month'),
+            ),
     },
     { ...SCREEN_LINKS.overview, caption: text.overviewCaption, isWide: true },
   ];

@@ -3,6 +3,7 @@ import { CardList } from '../../../components/CardList';
 import { MonthToolbar } from '../../../components/MonthToolbar';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
+import { SCREEN_LINKS } from '../../../components/screenLinks';
 import { SkeletonCards } from '../../../components/SkeletonCards';
 import { getLastPlannableDate } from '../../../domain/attendance/attendanceRules';
 import { useSelectedMonth } from '../../../domain/clock/useSelectedMonth';
@@ -26,7 +27,7 @@ export function TeamAttendanceScreen(): ReactElement {
 
   return (
     <Screen
-      title={teamText.attendance.title}
+      title={SCREEN_LINKS.teamAttendance.title}
       toolbar={
         <MonthToolbar
           subject={teamText.attendance.subject}
