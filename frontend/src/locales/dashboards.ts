@@ -20,6 +20,7 @@ export const dashboardText = {
     count: (count: number) => formatCount(count, 'salesman', 'salesmen'),
     calls: 'Calls',
     productiveCalls: 'Productive',
+    productiveShare: 'Share',
     orderValue: 'Order value',
     monthOrders: (month: string) => `${month} orders`,
     inactive: 'Inactive',

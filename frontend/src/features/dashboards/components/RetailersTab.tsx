@@ -1,12 +1,11 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { CardList } from '../../../components/CardList';
-import { LocationNotice } from '../../../components/LocationNotice';
 import { QueryView } from '../../../components/QueryView';
-import { SectionLabel } from '../../../components/SectionLabel';
 import { useToday } from '../../../domain/clock/useToday';
 import { useCurrentLocation } from '../../../domain/location/useCurrentLocation';
 import { DistanceCaption } from '../../../domain/territory/DistanceCaption';
+import { NearestFirstHeader } from '../../../domain/territory/NearestFirstHeader';
 import { RetailerRow } from '../../../domain/territory/RetailerRow';
 import { getPartySearchText } from '../../../domain/territory/searchText';
 import { TerritoryEmptyState } from '../../../domain/territory/TerritoryEmptyState';
@@ -20,7 +19,6 @@ import { dashboardText } from '../../../locales/dashboards';
 import { territoryText } from '../../../locales/territory';
 import { getMonth } from '../../../utils/dates';
 import { sortNearestFirst } from '../../../utils/nearestFirst';
-import { joinCaption } from '../../../utils/text';
 import { useSearchResults } from '../../../utils/useSearchResults';
 import type { DashboardFilters } from '../hooks/useDashboardFilters';
 import { matchesRetailerFilter } from '../lib/retailerFilter';
@@ -61,21 +59,16 @@ export function RetailersTab({
   }, [filter, searchText]);
 
   const header = matches.length > 0 && (
-    <>
-      <LocationNotice reason={territoryText.locationReason} />
+    <NearestFirstHeader
+      countLabel={territoryText.retailerCount(matches.length)}
+      detail={
+        filter.isNotBilled || filter.isNotVisited
+          ? dashboardText.retailers.thisMonth
+          : undefined
+      }
+    >
       <DistanceCaption updatedAt={query.updatedAt} />
-      <SectionLabel
-        label={joinCaption(
-          territoryText.retailerCount(matches.length),
-          fix ? territoryText.nearestFirst : territoryText.byName,
-        )}
-        detail={
-          filter.isNotBilled || filter.isNotVisited
-            ? dashboardText.retailers.thisMonth
-            : undefined
-        }
-      />
-    </>
+    </NearestFirstHeader>
   );
 
   return (

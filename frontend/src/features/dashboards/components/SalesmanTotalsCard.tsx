@@ -45,7 +45,7 @@ export function SalesmanTotalsCard({
             value: formatNumber(totals.productiveCalls),
           },
           {
-            label: text.sortOptions.productiveShare.label,
+            label: text.productiveShare,
             value: formatPercent(calculateProductivePercent(totals)),
           },
         ]}

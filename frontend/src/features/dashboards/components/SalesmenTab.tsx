@@ -54,14 +54,14 @@ export function SalesmenTab({
   return (
     <>
       <View style={styles.controls}>
-        <SplitRow>
+        <View style={styles.sort}>
           <SalesmanSortChip sortKey={sortKey} onChange={setSortKey} />
-          <MonthPicker
-            month={month}
-            onChange={setMonth}
-            maxMonth={currentMonth}
-          />
-        </SplitRow>
+        </View>
+        <MonthPicker
+          month={month}
+          onChange={setMonth}
+          maxMonth={currentMonth}
+        />
       </View>
       <QueryView query={query}>
         {() => (
@@ -93,5 +93,12 @@ export function SalesmenTab({
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  sort: { flexShrink: 1 },
+  controls: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
 });

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { FigureRow } from '../../../components/FigureRow';
+import { IconBadge } from '../../../components/IconBadge';
 import { ListRow } from '../../../components/ListRow';
 import { useToday } from '../../../domain/clock/useToday';
 import { useMoney } from '../../../domain/money/useMoney';
@@ -10,6 +11,7 @@ import { territoryText } from '../../../locales/territory';
 import type { StockistDto } from '../../../services/api/generatedApi';
 import { formatDistance } from '../../../utils/geo';
 import type { WithDistance } from '../../../utils/nearestFirst';
+import { joinCaption } from '../../../utils/text';
 import { formatHistoryDate } from '../lib/formatHistoryDate';
 
 export const StockistRow = memo(function StockistRow({
@@ -22,7 +24,11 @@ export const StockistRow = memo(function StockistRow({
     <ListRow
       testID="stockist-row"
       title={stockist.name}
-      subtitle={stockist.town}
+      subtitle={joinCaption(
+        stockist.town,
+        distanceKm !== null && formatDistance(distanceKm),
+      )}
+      leading={<IconBadge icon="business-outline" />}
       actions={
         <Button
           label={territoryText.planVisit}
@@ -46,10 +52,6 @@ export const StockistRow = memo(function StockistRow({
               value: stockist.lastOrderAt
                 ? formatHistoryDate(stockist.lastOrderAt, today)
                 : dashboardText.none,
-            },
-            {
-              label: dashboardText.distance,
-              value: formatDistance(distanceKm),
             },
           ]}
         />

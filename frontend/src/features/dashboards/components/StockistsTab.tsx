@@ -1,22 +1,20 @@
 import { useMemo, type ReactElement } from 'react';
 import { CardList } from '../../../components/CardList';
 import { QueryView } from '../../../components/QueryView';
-import { SectionLabel } from '../../../components/SectionLabel';
 import { useCurrentLocation } from '../../../domain/location/useCurrentLocation';
 import { useMoney } from '../../../domain/money/useMoney';
 import { DistanceCaption } from '../../../domain/territory/DistanceCaption';
+import { NearestFirstHeader } from '../../../domain/territory/NearestFirstHeader';
 import { TerritoryEmptyState } from '../../../domain/territory/TerritoryEmptyState';
 import { useRefreshWithFix } from '../../../domain/territory/useRefreshWithFix';
 import { useStockists } from '../../../domain/territory/useTerritory';
 import { dashboardText } from '../../../locales/dashboards';
-import { territoryText } from '../../../locales/territory';
 import type { StockistDto } from '../../../services/api/generatedApi';
 import {
   sortNearestFirst,
   type WithDistance,
 } from '../../../utils/nearestFirst';
 import { sumBy } from '../../../utils/sumBy';
-import { joinCaption } from '../../../utils/text';
 import { useSearchResults } from '../../../utils/useSearchResults';
 import type { DashboardFilters } from '../hooks/useDashboardFilters';
 import { StockistRow } from './StockistRow';
@@ -31,7 +29,7 @@ export function StockistsTab({
   filters: DashboardFilters;
 }): ReactElement {
   const { formatCompactMoney } = useMoney();
-  const { fix } = useCurrentLocation({ shouldAsk: false });
+  const { fix } = useCurrentLocation({ shouldAsk: true });
   const query = useStockists();
   const refresh = useRefreshWithFix(query.refresh);
   const stockists = useMemo(
@@ -54,18 +52,14 @@ export function StockistsTab({
           renderRow={(entry) => <StockistRow {...entry} />}
           header={
             matches.length > 0 && (
-              <>
+              <NearestFirstHeader
+                countLabel={dashboardText.stockists.count(matches.length)}
+                detail={dashboardText.stockists.totalStock(
+                  formatCompactMoney(totalStockValue),
+                )}
+              >
                 <DistanceCaption updatedAt={query.updatedAt} />
-                <SectionLabel
-                  label={joinCaption(
-                    dashboardText.stockists.count(matches.length),
-                    fix ? territoryText.nearestFirst : territoryText.byName,
-                  )}
-                  detail={dashboardText.stockists.totalStock(
-                    formatCompactMoney(totalStockValue),
-                  )}
-                />
-              </>
+              </NearestFirstHeader>
             )
           }
           empty={

@@ -3,11 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/CardList';
 import { EmptyState } from '../../../components/EmptyState';
-import { LocationNotice } from '../../../components/LocationNotice';
 import { NoMatchesState } from '../../../components/NoMatchesState';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
-import { SectionLabel } from '../../../components/SectionLabel';
 import {
   SkeletonBlock,
   SkeletonBody,
@@ -16,6 +14,7 @@ import {
 import { useToday } from '../../../domain/clock/useToday';
 import { useCurrentLocation } from '../../../domain/location/useCurrentLocation';
 import { DistanceCaption } from '../../../domain/territory/DistanceCaption';
+import { NearestFirstHeader } from '../../../domain/territory/NearestFirstHeader';
 import { RetailerRow } from '../../../domain/territory/RetailerRow';
 import { getPartySearchText } from '../../../domain/territory/searchText';
 import { useRefreshWithFix } from '../../../domain/territory/useRefreshWithFix';
@@ -23,7 +22,6 @@ import { useVisitedPartyIds } from '../../../domain/visits/useVisitedPartyIds';
 import { routeText } from '../../../locales/routes';
 import { territoryText } from '../../../locales/territory';
 import { getMonth } from '../../../utils/dates';
-import { joinCaption } from '../../../utils/text';
 import { useSearchResults } from '../../../utils/useSearchResults';
 import { RouteMap } from '../components/RouteMap';
 import { useRouteDetail } from '../hooks/useRouteDetail';
@@ -77,8 +75,10 @@ export function RouteScreen(): ReactElement {
   const hasRetailers = retailers.length > 0;
 
   const header = matches.length > 0 && (
-    <>
-      <LocationNotice reason={territoryText.locationReason} />
+    <NearestFirstHeader
+      countLabel={territoryText.retailerCount(matches.length)}
+      detail={routeText.visitedThisMonthCount(visitedCount)}
+    >
       {/* During a search the map would push the matches under the keyboard. */}
       {searchText === '' && (
         <RouteMap
@@ -88,14 +88,7 @@ export function RouteScreen(): ReactElement {
           focusedRetailerId={retailerId}
         />
       )}
-      <SectionLabel
-        label={joinCaption(
-          territoryText.retailerCount(matches.length),
-          fix ? territoryText.nearestFirst : territoryText.byName,
-        )}
-        detail={routeText.visitedThisMonthCount(visitedCount)}
-      />
-    </>
+    </NearestFirstHeader>
   );
 
   return (

@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { CardList } from '../../../components/CardList';
-import { LocationNotice } from '../../../components/LocationNotice';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
-import { SectionLabel } from '../../../components/SectionLabel';
 import { useToday } from '../../../domain/clock/useToday';
 import { useCurrentLocation } from '../../../domain/location/useCurrentLocation';
 import { DistanceCaption } from '../../../domain/territory/DistanceCaption';
+import { NearestFirstHeader } from '../../../domain/territory/NearestFirstHeader';
 import { getRouteSearchText } from '../../../domain/territory/searchText';
 import { TerritoryEmptyState } from '../../../domain/territory/TerritoryEmptyState';
 import { useRefreshWithFix } from '../../../domain/territory/useRefreshWithFix';
@@ -15,7 +14,6 @@ import { useVisitedPartyIds } from '../../../domain/visits/useVisitedPartyIds';
 import { routeText } from '../../../locales/routes';
 import { territoryText } from '../../../locales/territory';
 import { getMonth } from '../../../utils/dates';
-import { joinCaption } from '../../../utils/text';
 import { useSearchResults } from '../../../utils/useSearchResults';
 import { RouteRow } from '../components/RouteRow';
 
@@ -52,16 +50,11 @@ export function RoutesScreen(): ReactElement {
             )}
             header={
               matches.length > 0 && (
-                <>
-                  <LocationNotice reason={territoryText.locationReason} />
+                <NearestFirstHeader
+                  countLabel={routeText.routeCount(matches.length)}
+                >
                   <DistanceCaption updatedAt={query.updatedAt} />
-                  <SectionLabel
-                    label={joinCaption(
-                      routeText.routeCount(matches.length),
-                      fix ? territoryText.nearestFirst : territoryText.byName,
-                    )}
-                  />
-                </>
+                </NearestFirstHeader>
               )
             }
             empty={

@@ -1,8 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { FormBody } from '../../../components/FormBody';
+import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import {
   useFormDraft,
@@ -57,6 +59,15 @@ export function StoreForm({
   return (
     <Screen
       title={editedStore ? text.editTitle : text.addTitle}
+      actions={
+        !editedStore && (
+          <IconButton
+            icon="list-outline"
+            label={storeText.listTitle}
+            onPress={() => router.dismissTo('/stores')}
+          />
+        )
+      }
       bottomBar={
         <Button
           label={isResubmission ? text.resubmit : text.save}

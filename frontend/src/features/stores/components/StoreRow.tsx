@@ -3,10 +3,12 @@ import { memo, type ReactElement } from 'react';
 import { AppText } from '../../../components/AppText';
 import { IconBadge } from '../../../components/IconBadge';
 import { ListRow } from '../../../components/ListRow';
+import { Notice } from '../../../components/Notice';
 import { Pill } from '../../../components/Pill';
 import { useToday } from '../../../domain/clock/useToday';
 import { useStorePolling } from '../../../domain/records/useStorePolling';
 import { getStoreStatus } from '../../../domain/stores/storeStatus';
+import { storeText } from '../../../locales/stores';
 import type { LocalStore } from '../../../services/sync/recordTypes';
 import { formatRelativeDate } from '../../../utils/dateFormat';
 import { toBusinessDate } from '../../../utils/dates';
@@ -17,6 +19,26 @@ import { StoreFailureNotice } from './StoreFailureNotice';
 interface StoreRowProps {
   store: LocalStore;
   routeName?: string;
+}
+
+function renderProblem(store: LocalStore): ReactElement | null {
+  if (getStoreStatus(store) === 'rejected') {
+    return (
+      <Notice
+        tone="danger"
+        message={describeStoreStatus(store)}
+        action={{
+          label: storeText.correct,
+          onPress: () => router.push(`/stores/${store.id}/edit`),
+        }}
+      />
+    );
+  }
+  return (
+    store.failure && (
+      <StoreFailureNotice storeId={store.id} failure={store.failure} />
+    )
+  );
 }
 
 export const StoreRow = memo(function StoreRow({
@@ -32,29 +54,23 @@ export const StoreRow = memo(function StoreRow({
       title={store.name}
       subtitle={
         <>
-          <AppText variant="caption" color="secondary" numberOfLines={1}>
+          <AppText variant="caption" color="secondary" numberOfLines={2}>
             {joinCaption(
               formatRelativeDate(toBusinessDate(store.createdAt), today),
               routeName,
             )}
           </AppText>
-          <AppText
-            variant="captionStrong"
-            color={status === 'rejected' ? 'danger' : 'secondary'}
-            numberOfLines={3}
-          >
-            {describeStoreStatus(store)}
-          </AppText>
+          {(status === 'pending' || status === 'synced') && (
+            <AppText variant="captionStrong" color="secondary">
+              {describeStoreStatus(store)}
+            </AppText>
+          )}
         </>
       }
       leading={<IconBadge icon="storefront-outline" />}
       trailing={<Pill {...STORE_APPEARANCE[status]} />}
       hasChevron={false}
-      footer={
-        store.failure && (
-          <StoreFailureNotice storeId={store.id} failure={store.failure} />
-        )
-      }
+      footer={renderProblem(store)}
       onPress={() => router.push(`/stores/${store.id}`)}
     />
   );

@@ -46,7 +46,6 @@ function StoreDetails({ store }: { store: LocalStore }): ReactElement {
       )}
       <ShopCard
         shop={store}
-        code={store.serverCopy?.dmsCode}
         contactRole={store.ownerLabel}
         badge={<Pill {...STORE_APPEARANCE[getStoreStatus(store)]} />}
       >

@@ -267,6 +267,25 @@ describe('My stores', () => {
     },
   );
 
+  it('loads the new retailer once a poll finds the store accepted', async () => {
+    const { server } = await renderApp('/stores/velan', {
+      server: createServer({ state: 'pending' }),
+    });
+    server.data.retailers = [
+      buildRetailer({ id: 'new', name: 'Velan Stores' }),
+    ];
+    server.addRecords('store', [
+      createStore({ state: 'synced', retailerId: 'new', revision: 2 }),
+    ]);
+    await advanceTime(10_000);
+
+    await pressButton('Open retailer');
+
+    expect(screen.getByTestId('shop-card')).toHaveTextContent(
+      /Velan Stores.*Class C/,
+    );
+  });
+
   it('uploads a failed store with Retry', async () => {
     const { server } = await renderApp('/stores/new', {
       server: createServer(),
