@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 import { InvalidCellError } from '../import-errors.js';
 import type { Cell } from '../readers/sheet.js';
-import type { ColumnType } from './column.js';
+import type { CellParser, ColumnContext, ColumnType } from './column.js';
 
 const MIN_YEAR = 1950;
 const MAX_YEAR = 2099;
@@ -117,31 +117,6 @@ function parseHour(hourText: string, meridiem: string | undefined): number {
   return (hour % 12) + (meridiem.toUpperCase() === 'PM' ? 12 : 0);
 }
 
-/** Returns the date part of a cell, in the company's zone if it names an instant. */
-function extractDateText(cell: string | number, timeZone: string): string {
-  const text = String(cell);
-  const localDate = TIME_SUFFIX.exec(text)?.groups?.offset
-    ? DateTime.fromISO(text.replace(' ', 'T'), { zone: timeZone }).toISODate()
-    : null;
-  return localDate ?? text.replace(TIME_SUFFIX, '');
-}
-
-/** Yields YYYY-MM-DD. */
-export const dateType: ColumnType<string> = {
-  createParser({ cells, timeZone }) {
-    const parseDate = createDateParser(cells);
-    return (cell) => parseDate(extractDateText(cell, timeZone));
-  },
-};
-
-/** Yields YYYY-MM. */
-export const monthType: ColumnType<string> = {
-  createParser({ timeZone }) {
-    const parse = memoizeParser(parseMonth);
-    return (cell) => parse(extractDateText(cell, timeZone));
-  },
-};
-
 /**
  * The parser yields an SQL timestamp that ends in an offset or a zone name,
  * such as "2027-01-31 18:30:00 Asia/Kolkata". PostgreSQL resolves the zone
@@ -151,7 +126,7 @@ export function createTimestampParser(
   cells: Cell[],
   timeZone: string,
   defaultTime = '00:00:00',
-): (cell: string | number) => string {
+): CellParser<string> {
   const parseDate = createDateParser(cells);
   return (cell) => {
     const text = String(cell);
@@ -168,4 +143,36 @@ export function createTimestampParser(
 
 export const timestampType: ColumnType<string> = {
   createParser: ({ cells, timeZone }) => createTimestampParser(cells, timeZone),
+};
+
+/** The parser yields a cell's date part, in the company's zone if the cell has a UTC offset. */
+function createDateExtractor({
+  cells,
+  timeZone,
+}: ColumnContext): CellParser<string> {
+  const parseTimestamp = createTimestampParser(cells, timeZone);
+  return (cell) =>
+    TIME_SUFFIX.exec(String(cell))?.groups?.offset
+      ? DateTime.fromSQL(parseTimestamp(cell), { zone: timeZone }).toFormat(
+          'yyyy-MM-dd',
+        )
+      : String(cell).replace(TIME_SUFFIX, '');
+}
+
+/** Yields YYYY-MM-DD. */
+export const dateType: ColumnType<string> = {
+  createParser(context) {
+    const extractDate = createDateExtractor(context);
+    const parseDate = createDateParser(context.cells);
+    return (cell) => parseDate(extractDate(cell));
+  },
+};
+
+/** Yields YYYY-MM. */
+export const monthType: ColumnType<string> = {
+  createParser(context) {
+    const extractDate = createDateExtractor(context);
+    const parse = memoizeParser(parseMonth);
+    return (cell) => parse(extractDate(cell));
+  },
 };

@@ -34,9 +34,9 @@ export const categoryType: ColumnType<string> = {
   getKey: normalizeCode,
 };
 
-/** Some exporters write the code 417 as the number 417.0. */
+/** Exporters protect leading zeros as ="000417" or '000417, and some write 417 as 417.0. */
 function readCode(cell: string | number): string {
-  return String(cell).replace(/(?<=^\d+)\.0$/, '');
+  return String(cell).replace(/^(?:="(.+)"|'(\d+)|(\d+)\.0)$/, '$1$2$3');
 }
 
 function parseCode(cell: string | number): string {

@@ -124,6 +124,17 @@ async function validateUsers(
   }
 }
 
+/** Returns the ids of the users whose role the rows change. Their phones still show the old role. */
+function findRoleChanges(
+  rows: UserRow[],
+  storedUsers: Map<string, User>,
+): string[] {
+  return rows.flatMap(({ email, role }) => {
+    const user = storedUsers.get(email);
+    return user && user.role !== role ? [user.id] : [];
+  });
+}
+
 async function applyDeactivations(manager: EntityManager): Promise<void> {
   const users = await manager.findBy(User, {
     isActive: false,
@@ -181,7 +192,8 @@ export const usersDefinition: ImportDefinition<typeof columns> = {
 
   async writeRows(fileRows, context) {
     const { manager } = context;
-    const rows = unifyRegions(fileRows, await manager.find(User));
+    const storedUsers = await findUsersByEmail(manager);
+    const rows = unifyRegions(fileRows, storedUsers.values());
     const isManagerRow = ({ role }: UserRow): boolean =>
       role === UserRole.Manager;
     const managerRows = rows.filter(isManagerRow);
@@ -205,6 +217,7 @@ export const usersDefinition: ImportDefinition<typeof columns> = {
     );
 
     await applyDeactivations(manager);
+    await endUserSessions(manager, findRoleChanges(rows, storedUsers));
     await publishEvent(manager, managerIds, { type: 'team' });
   },
 };

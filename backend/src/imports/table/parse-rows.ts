@@ -12,7 +12,7 @@ import { type Cell, hasEncodingDamage, isEmptyCell } from '../readers/sheet.js';
 import type { TableColumn } from './find-table.js';
 import type { DataRow } from './select-data-rows.js';
 
-const PLACEHOLDER = /^(?:n\.?\/?a\.?|null|none|nil|not available|[-–—.]+)$/i;
+const PLACEHOLDER = /^(?:n\.?\/?a\.?|null|none|nil|not available|""|[-–—.]+)$/i;
 const SPREADSHEET_ERROR = /^#(?:N\/A|[A-Z/0]+[!?]|#+)$/;
 
 function parseCell(
