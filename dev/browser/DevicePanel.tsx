@@ -70,6 +70,7 @@ export function DevicePanel(): ReactElement {
 
   return (
     <>
+      <link rel="stylesheet" href="/preview.css" precedence="default" />
       <h2>Preview device</h2>
       <label>
         <input

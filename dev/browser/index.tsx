@@ -1,5 +1,4 @@
 import '@expo/metro-runtime';
-import './preview.css';
 import { registerRootComponent } from 'expo';
 import { router } from 'expo-router';
 import { createRoot } from 'react-dom/client';

@@ -47,11 +47,6 @@ export const insightText = {
       `Keep it to ${maxLength} characters or fewer`,
     save: 'Save insight',
     saved: 'Insight saved',
-    draftRestored: 'Your unsaved draft is back',
-    discardDraft: 'Discard',
-    discardDraftTitle: 'Discard this draft?',
-    discardDraftMessage:
-      'The text and photos that you have not saved will be removed.',
   },
   location: {
     attached: (accuracyMeters: number | null) =>

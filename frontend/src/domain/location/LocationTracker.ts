@@ -28,7 +28,11 @@ export interface CaptureOptions {
 export class LocationTracker {
   private state: LocationState = { access: null, fix: null, isLocating: false };
   private fixReceivedAtMs = 0;
-  private pendingFix: Promise<LocationFix | null> | null = null;
+  private captureCount = 0;
+  private request: {
+    result: Promise<LocationFix | null>;
+    startedAtMs: number;
+  } | null = null;
   private readonly listeners = new Set<() => void>();
 
   constructor(private readonly adapter: LocationAdapter) {}
@@ -55,13 +59,17 @@ export class LocationTracker {
       this.updateState({ access, fix: null });
       return null;
     }
+    this.captureCount += 1;
     this.updateState({ access, isLocating: true });
-    // Concurrent callers share one request, because the platform cannot cancel one.
-    this.pendingFix ??= this.requestFix().finally(() => {
-      this.pendingFix = null;
-      this.updateState({ isLocating: false });
+    const fix = await new Promise<LocationFix | null>((resolve) => {
+      const timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
+      void this.shareFixRequest()
+        .then(resolve)
+        .finally(() => clearTimeout(timer));
     });
-    return this.pendingFix;
+    this.captureCount -= 1;
+    this.updateState({ isLocating: this.captureCount > 0 });
+    return fix;
   };
 
   private async checkAccess(shouldAsk: boolean): Promise<LocationAccess> {
@@ -71,21 +79,29 @@ export class LocationTracker {
       : access;
   }
 
-  private requestFix(): Promise<LocationFix | null> {
+  /** The platform cannot cancel a request, so callers share one until it is presumed to hang. */
+  private shareFixRequest(): Promise<LocationFix | null> {
+    if (
+      !this.request ||
+      Date.now() - this.request.startedAtMs >= FIX_TIMEOUT_MS
+    ) {
+      const result = this.requestFix().finally(() => {
+        this.request = null;
+      });
+      this.request = { result, startedAtMs: Date.now() };
+    }
+    return this.request.result;
+  }
+
+  /** A fix that arrives after every caller's timeout still updates the displayed distances. */
+  private async requestFix(): Promise<LocationFix | null> {
     void this.replaceExpiredFix();
-    return new Promise((resolve) => {
-      const timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
-      // A fix that arrives after the timeout still updates the displayed distances.
-      this.adapter
-        .getCurrentFix()
-        .then((fix) => {
-          this.fixReceivedAtMs = Date.now();
-          this.updateState({ fix });
-          resolve(fix);
-        })
-        .catch(() => resolve(null))
-        .finally(() => clearTimeout(timer));
-    });
+    const fix = await this.adapter.getCurrentFix().catch(() => null);
+    if (fix) {
+      this.fixReceivedAtMs = Date.now();
+      this.updateState({ fix });
+    }
+    return fix;
   }
 
   private async replaceExpiredFix(): Promise<void> {

@@ -2,7 +2,6 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { FormBody } from '../../../components/FormBody';
-import { Notice } from '../../../components/Notice';
 import { PhotoField } from '../../../components/PhotoField';
 import { Screen } from '../../../components/Screen';
 import { SelectField } from '../../../components/SelectField';
@@ -29,14 +28,8 @@ export function InsightForm({
   ...options
 }: InsightFormProps): ReactElement {
   const text = insightText.form;
-  const {
-    form,
-    retailer,
-    retailerName,
-    isDraftRestored,
-    discardDraft,
-    submitForm,
-  } = useInsightForm(options);
+  const { form, retailer, retailerName, draftNotice, submitForm } =
+    useInsightForm(options);
   const { fix } = useLocationState();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const distanceKm = retailer && findDistanceKm(fix, retailer);
@@ -47,13 +40,7 @@ export function InsightForm({
       bottomBar={<Button label={text.save} onPress={submitForm} />}
     >
       <FormBody submitCount={form.formState.submitCount}>
-        {isDraftRestored && (
-          <Notice
-            icon="document-text-outline"
-            message={text.draftRestored}
-            action={{ label: text.discardDraft, onPress: discardDraft }}
-          />
-        )}
+        {draftNotice}
         <InsightTypeFields control={form.control} />
         <SelectField
           label={text.retailer}

@@ -1,10 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
-import { useConfirm } from '../../../components/ConfirmProvider';
 import { navigateBack } from '../../../components/navigateBack';
 import { useToast } from '../../../components/ToastProvider';
 import { useSaveAction } from '../../../components/useSaveAction';
+import {
+  useFormDraft,
+  type FormDraftOptions,
+} from '../../../domain/drafts/useFormDraft';
 import { useRecordActions } from '../../../domain/records/useRecordActions';
 import type { Party } from '../../../domain/territory/party';
 import { useFindParty } from '../../../domain/territory/useFindParty';
@@ -17,12 +20,7 @@ import {
   type InsightFormValues,
 } from '../lib/insightForm';
 
-export interface InsightFormOptions {
-  initialValues: InsightFormValues;
-  /** Shown instead of `initialValues` until the user discards it. */
-  draft: InsightFormValues | null;
-  saveDraft: (values: InsightFormValues) => Promise<void>;
-  clearDraft: () => Promise<void>;
+export interface InsightFormOptions extends FormDraftOptions<InsightFormValues> {
   fixFields: FixFields;
   /** The capture time of an edited insight. A new one is captured when it is saved. */
   createdAt?: Timestamp;
@@ -33,28 +31,22 @@ interface InsightFormState {
   /** Null when none is chosen, or the chosen one is not in the cached territory. */
   retailer: Party | null;
   retailerName: string | null;
-  isDraftRestored: boolean;
-  discardDraft: () => Promise<void>;
+  draftNotice: ReactNode;
   submitForm: () => Promise<void>;
 }
 
 export function useInsightForm({
-  initialValues,
-  draft,
-  saveDraft,
-  clearDraft,
   fixFields,
   createdAt,
+  ...draftOptions
 }: InsightFormOptions): InsightFormState {
   const { saveRecord } = useRecordActions();
-  const confirmAction = useConfirm();
   const findParty = useFindParty();
   const runSave = useSaveAction();
   const showToast = useToast();
-  const [isDraftRestored, setIsDraftRestored] = useState(draft !== null);
   const isClosedRef = useRef(false);
   const form = useForm({
-    defaultValues: draft ?? initialValues,
+    defaultValues: draftOptions.draft ?? draftOptions.initialValues,
     resolver: zodResolver(insightFormSchema),
   });
 
@@ -62,15 +54,7 @@ export function useInsightForm({
   const retailer = chosenRetailer && findParty('retailer', chosenRetailer.id);
   const retailerName = retailer?.name ?? chosenRetailer?.name ?? null;
 
-  const { subscribe } = form;
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values }) => void saveDraft(values),
-      }),
-    [subscribe, saveDraft],
-  );
+  const draftNotice = useFormDraft(form, draftOptions);
 
   async function saveInsight(values: InsightFormValues): Promise<void> {
     await saveRecord('insight', {
@@ -79,7 +63,7 @@ export function useInsightForm({
       retailerName,
       createdAt: createdAt ?? toTimestamp(new Date()),
     });
-    await clearDraft();
+    await draftOptions.clearDraft();
     // A double tap saves the same id twice, but must close only one screen.
     if (!isClosedRef.current) {
       isClosedRef.current = true;
@@ -88,26 +72,11 @@ export function useInsightForm({
     }
   }
 
-  async function discardDraft(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: insightText.form.discardDraftTitle,
-      message: insightText.form.discardDraftMessage,
-      confirmLabel: insightText.form.discardDraft,
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      form.reset(initialValues);
-      setIsDraftRestored(false);
-      await clearDraft();
-    }
-  }
-
   return {
     form,
     retailer,
     retailerName,
-    isDraftRestored,
-    discardDraft,
+    draftNotice,
     submitForm: () => runSave(form.handleSubmit(saveInsight)),
   };
 }
