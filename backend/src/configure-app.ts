@@ -13,6 +13,8 @@ import {
 } from './logging/request-logging.middleware.js';
 
 const MAX_JSON_BODY_SIZE = '1mb';
+// A smaller body fits in TCP's initial window, so compressing it costs CPU and saves no round trip.
+const COMPRESSION_THRESHOLD = '8kb';
 const CORS_MAX_AGE_SECONDS = 7200;
 
 /** The app revalidates its own cache by ETag; the phone's HTTP cache must not keep a second copy. */
@@ -40,7 +42,7 @@ export function configureApp(app: NestExpressApplication): void {
       maxAge: CORS_MAX_AGE_SECONDS,
     });
   }
-  app.use(compression());
+  app.use(compression({ threshold: COMPRESSION_THRESHOLD }));
   // Only a caller with the integration key may send a JSON body of import size.
   app.useBodyParser('json', {
     limit: MAX_FILE_BYTES,

@@ -39,8 +39,12 @@ describe('responses', () => {
     expect(response.status).toBe(200);
   });
 
-  it('are compressed above 1 kB', async () => {
-    await postInsight(user, { text: 'x'.repeat(1000) });
+  it('are compressed above 8 kB', async () => {
+    await Promise.all(
+      Array.from({ length: 8 }, () =>
+        postInsight(user, { text: 'x'.repeat(1000) }),
+      ),
+    );
 
     const response = await user.http
       .get('/insights')

@@ -1,7 +1,12 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { rm, writeFile } from 'node:fs/promises';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import supertest, { type Agent } from 'supertest';
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
+import { DatabaseProxy } from '../support/database-proxy.js';
 import {
   createEnvironment,
   destroyEnvironment,
@@ -27,8 +32,13 @@ beforeAll(async () => {
     join(directory, 'users.csv'),
     `email,name,role,region\n${CREDENTIALS.email},Priya,supervisor,Chennai\n`,
   );
+  await writeFile(
+    join(directory, 'routes.csv'),
+    `code,name,supervisorEmail\nR1,Adyar,${CREDENTIALS.email}\n`,
+  );
   runAdminCommand(directory, environment, ['migrate']);
   runAdminCommand(directory, environment, ['import', 'users', 'users.csv']);
+  runAdminCommand(directory, environment, ['import', 'routes', 'routes.csv']);
   runAdminCommand(
     directory,
     environment,
@@ -51,6 +61,16 @@ async function signIn(
     .expect(200);
   const headers = { Authorization: `Bearer ${body.token}` };
   return { http: supertest.agent(url).set(headers), headers };
+}
+
+/** Starts a DMS that accepts every store, and returns its URL. */
+async function startFakeDms(): Promise<string> {
+  const dms = createServer((_request, response) =>
+    response.end('{"dmsCode":"DMS-1"}'),
+  );
+  await once(dms.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void dms.close());
+  return `http://127.0.0.1:${(dms.address() as AddressInfo).port}`;
 }
 
 it('stores and serves a photo with production dependencies only', async () => {
@@ -114,6 +134,42 @@ it('exits on SIGTERM while an event stream is open', async () => {
   expect(await server.waitUntilExit()).toBe(0);
 });
 
+it('accepts and forwards a store after a database restart', async () => {
+  const proxy = new DatabaseProxy(environment.DATABASE_URL);
+  await proxy.start();
+  onTestFinished(() => proxy.stop());
+  const server = new ServerProcess(directory, {
+    ...environment,
+    DATABASE_URL: proxy.url,
+    DMS_BASE_URL: await startFakeDms(),
+  });
+  const { http } = await signIn(await server.waitUntilListening());
+  await proxy.stop();
+  await expect
+    .poll(() => server.outputLines.join('\n'))
+    .toContain('LISTEN failed');
+  await proxy.start();
+
+  const id = randomUUID();
+  const { body: routes } = await http.get('/routes');
+  await http
+    .post('/stores')
+    .field({
+      id,
+      baseRevision: 0,
+      name: 'Anand Traders',
+      routeId: routes[0].id,
+      lat: 13,
+      lng: 80,
+      createdAt: '2025-03-10T11:00:00+05:30',
+    })
+    .expect(200);
+
+  await expect
+    .poll(() => http.get(`/stores/${id}`))
+    .toMatchObject({ body: { state: 'synced', dmsCode: 'DMS-1' } });
+});
+
 it('exits with 1 and names every bad variable', async () => {
   const server = new ServerProcess(directory, {
     ...environment,
@@ -130,9 +186,7 @@ it('exits with 1 and names every bad variable', async () => {
   ]);
 });
 
-it('exits with 1 when the database has pending migrations', async ({
-  onTestFinished,
-}) => {
+it('exits with 1 when the database has pending migrations', async () => {
   const emptyEnvironment = await createEnvironment();
   onTestFinished(() => destroyEnvironment(emptyEnvironment));
 
