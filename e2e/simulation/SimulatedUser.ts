@@ -1,9 +1,11 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { buildLocalRecord } from '../../dev/fakes/api/builders';
 import type {
+  InsightFields,
   PhotoFields,
   RecordType,
   RecordWrite,
+  StoreFields,
   VisitFields,
 } from '../../frontend/src/services/sync/recordTypes';
 import {
@@ -161,7 +163,7 @@ export class SimulatedUser {
   async editInsight(): Promise<void> {
     const key = this.pickKey('insight');
     if (key) {
-      const changes = this.random.pickItem([
+      const changes = this.random.pickItem<Partial<InsightFields>>([
         { text: this.createText() },
         { lat: this.random.getInteger(8, 30), lng: 80 },
         this.takePhotos(3),
@@ -186,7 +188,7 @@ export class SimulatedUser {
   async editStore(): Promise<void> {
     const key = this.pickKey('store');
     if (key) {
-      const changes = this.random.pickItem([
+      const changes = this.random.pickItem<Partial<StoreFields>>([
         { name: this.createText() },
         { address: this.createText() },
         this.takePhotos(1),

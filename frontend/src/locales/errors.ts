@@ -1,5 +1,3 @@
-import type { ApiError, ApiErrorCode } from '../services/api/apiError';
-
 const UNKNOWN_ERROR = 'Something went wrong. Try again.';
 const SERVER_ERROR = 'The server had a problem. Try again in a moment.';
 const INVALID_INPUT =
@@ -51,13 +49,21 @@ export const errorText = {
 
   IMPORT_FILE_INVALID: UNKNOWN_ERROR,
   IMPORT_ROWS_INVALID: UNKNOWN_ERROR,
-} satisfies Record<ApiErrorCode, string>;
+} as const;
+
+const MESSAGES_BY_CODE: Partial<Record<string, string>> = errorText;
 
 /** A later server version can send a code that this version does not know. */
-export function getErrorMessage({ code, status }: ApiError): string {
+export function getErrorMessage({
+  code,
+  status,
+}: {
+  code: string;
+  status: number | null;
+}): string {
   // A gateway reports a server outage in HTML, without a code.
   if (status !== null && status >= 500) {
     return SERVER_ERROR;
   }
-  return Object.hasOwn(errorText, code) ? errorText[code] : UNKNOWN_ERROR;
+  return MESSAGES_BY_CODE[code] ?? UNKNOWN_ERROR;
 }

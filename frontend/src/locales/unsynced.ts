@@ -16,7 +16,7 @@ export const unsyncedText = {
   summary: {
     failedTitle: (count: number) =>
       `${formatRecordCount(count)} could not be sent`,
-    failedMessage: 'Nothing is lost. Tap a record to edit or discard it.',
+    failedMessage: 'Nothing is lost. Tap a record to fix it.',
     offlineTitle: (count: number) =>
       `${formatRecordCount(count)} waiting for signal`,
     offlineMessage:

@@ -73,6 +73,15 @@ describe('prefetch', () => {
     expect(multiGet.mock.calls.join()).not.toContain('chunks/retailers');
   });
 
+  it('is retried five minutes after a failure', async () => {
+    server.addFault({ path: '/retailers', drop: 'response', count: 1 });
+    phone = await createSignedInPhone(server);
+
+    await advanceClock(5 * MINUTE_MS);
+
+    expect(await readRetailersOffline()).toHaveLength(1);
+  });
+
   it('is not repeated after a short absence', async () => {
     server.requests.length = 0;
 

@@ -20,6 +20,7 @@ export class SyncCoordinator {
   private readonly pushService: PushService;
   private readonly handlerRemovals: (() => void)[];
   private prefetchedAtMs = Number.NEGATIVE_INFINITY;
+  private cancelPrefetchRetry: (() => void) | undefined;
   private hasMissedMessages = false;
   private isRunning = false;
 
@@ -67,6 +68,7 @@ export class SyncCoordinator {
 
   private pause(): void {
     this.isRunning = false;
+    this.cancelPrefetchRetry?.();
     this.pushService.unregister();
     this.dependencies.store.dispatch(pushConnectionChanged(false));
   }
@@ -81,8 +83,12 @@ export class SyncCoordinator {
       Math.abs(clock.getNow().getTime() - this.prefetchedAtMs) >=
       MIN_PREFETCH_INTERVAL_MS
     ) {
-      this.prefetchData().catch(reportError);
+      this.startPrefetch();
     }
+  }
+
+  private startPrefetch(): void {
+    this.prefetchData().catch(this.services.reportError);
   }
 
   private async prefetchData(): Promise<void> {
@@ -94,10 +100,19 @@ export class SyncCoordinator {
       this.services,
       toBusinessDate(now),
     );
-    // Evicting only after a complete prefetch guarantees that the territory is among the newest entries.
-    if (isComplete && this.isRunning) {
+    this.cancelPrefetchRetry?.();
+    if (!this.isRunning) {
+      return;
+    }
+    if (isComplete) {
       this.prefetchedAtMs = now.getTime();
+      // The territory is now among the newest entries, so eviction cannot remove it.
       await this.services.responseCache.evictResponses(now.getTime());
+    } else {
+      this.cancelPrefetchRetry = clock.startTimer(
+        () => this.startPrefetch(),
+        MIN_PREFETCH_INTERVAL_MS,
+      );
     }
   }
 
@@ -106,7 +121,7 @@ export class SyncCoordinator {
       api.util.invalidateTags(getInvalidatedTags(eventType)),
     );
     if (isTerritoryEvent(eventType)) {
-      this.prefetchData().catch(this.services.reportError);
+      this.startPrefetch();
     }
   }
 

@@ -119,6 +119,24 @@ it.each([
   },
 );
 
+it.each([
+  [1_000, 2],
+  [25_000, 3],
+])(
+  'has, 2 s after a second connection of %i ms, made %i connections',
+  async (durationMs, expectedCount) => {
+    const { connections, sendText } = await openStream();
+    connections[0]?.controller.close();
+    await jest.advanceTimersByTimeAsync(2_000 + durationMs);
+    await sendText(': heartbeat\n\n');
+
+    connections[1]?.controller.close();
+    await jest.advanceTimersByTimeAsync(2_000);
+
+    expect(connections).toHaveLength(expectedCount);
+  },
+);
+
 it('does not count status 200 with HTML as connected', async () => {
   const { onConnectionChange } = await openStream({ contentType: 'text/html' });
 

@@ -8,6 +8,8 @@ import { isObject, parseJson } from '../../utils/json';
 
 /** Allows for two missed heartbeats. */
 const IDLE_TIMEOUT_MS = 65_000;
+/** A shorter connection does not reset the backoff, because every reconnection causes a refetch. */
+const STABLE_CONNECTION_MS = 20_000;
 const MIN_RECONNECT_DELAY_MS = 2_000;
 const MAX_RECONNECT_DELAY_MS = 60_000;
 
@@ -92,7 +94,7 @@ export class EventStream implements PushService {
       return;
     }
 
-    this.failureCount = 0;
+    const connectedAtMs = Date.now();
     this.connectionHandlers.forEach((handler) => handler(true));
     const parser = createParser({
       onEvent: ({ data }) => this.emitMessage(parseJson(data)),
@@ -104,6 +106,9 @@ export class EventStream implements PushService {
       const { done, value } = await reader.read();
       if (done) {
         return;
+      }
+      if (Date.now() - connectedAtMs >= STABLE_CONNECTION_MS) {
+        this.failureCount = 0;
       }
       parser.feed(decoder.decode(value, { stream: true }));
     }
