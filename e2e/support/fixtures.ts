@@ -1,27 +1,54 @@
+import { cp } from 'node:fs/promises';
 import { test as baseTest, expect } from '@playwright/test';
 import { AppDriver } from './AppDriver';
+import { createDatabaseSnapshot } from './databaseSnapshot';
 import { deleteServerData, TestServer, type ServerData } from './TestServer';
 
 export interface Fixtures {
-  /** A server on this test's own copy of the seeded company. */
+  /** A server that holds the seeded company, without the changes of any other test. */
   server: TestServer;
   /** The app, loaded at Sign-in. An uncaught error in it fails the test. */
   app: AppDriver;
 }
 
+interface WorkerFixtures {
+  /** The server holds no state, so a worker's tests share its process and restore its data. */
+  getRestoredServer: () => Promise<TestServer>;
+}
+
 const appUrl = String(process.env.E2E_APP_URL);
 
-export const test = baseTest.extend<Fixtures>({
+export const test = baseTest.extend<Fixtures, WorkerFixtures>({
   baseURL: appUrl,
 
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
-  server: async ({}, provideFixture) => {
-    const template = JSON.parse(String(process.env.E2E_TEMPLATE)) as ServerData;
-    const server = await TestServer.start({ template, appUrl });
-    await provideFixture(server);
-    await server.stop();
-    await deleteServerData(server.data);
-  },
+  getRestoredServer: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+    async ({}, provideFixture) => {
+      const template = JSON.parse(
+        String(process.env.E2E_TEMPLATE),
+      ) as ServerData;
+      const server = await TestServer.start({ template, appUrl });
+      const restoreDatabase = await createDatabaseSnapshot(
+        server.data.databaseUrl,
+      );
+
+      await provideFixture(async () => {
+        await restoreDatabase();
+        await cp(template.photoDirectory, server.data.photoDirectory, {
+          recursive: true,
+        });
+        server.dms.setMode('accept');
+        return server;
+      });
+
+      await server.stop();
+      await deleteServerData(server.data);
+    },
+    { scope: 'worker' },
+  ],
+
+  server: async ({ getRestoredServer }, provideFixture) =>
+    provideFixture(await getRestoredServer()),
 
   app: async ({ page, server }, provideFixture) => {
     const uncaughtErrors: Error[] = [];

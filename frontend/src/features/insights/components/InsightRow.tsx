@@ -36,17 +36,19 @@ export const InsightRow = memo(function InsightRow({
             leading={<IconBadge icon={icon} tone={tone} />}
             title={insight.retailerName ?? label}
             titleLineCount={1}
-            subtitle={joinCaption(
-              insight.retailerName && label,
-              formatDateTime(insight.createdAt, today),
-              photoCount > 0 && insightText.list.photoCount(photoCount),
-            )}
+            subtitle={insight.retailerName && label}
             trailing={
               <SyncStatePill syncState={insight.syncState} isSyncedVisible />
             }
           />
         </View>
         <AppText numberOfLines={2}>{insight.text}</AppText>
+        <AppText variant="caption" color="secondary">
+          {joinCaption(
+            formatDateTime(insight.createdAt, today),
+            photoCount > 0 && insightText.list.photoCount(photoCount),
+          )}
+        </AppText>
       </Touchable>
       {insight.failure && (
         <View style={styles.failure}>
