@@ -32,7 +32,11 @@ export async function seedMainRecords(
   const presentDays = await seedAttendanceHistory(session);
   await seedPlannedLeave(session);
   await saveVisits(session, [
-    ...createVisitHistory(session, presentDays),
+    ...createVisitHistory(
+      session,
+      presentDays,
+      getByName(parties, 'Selvi General Stores'),
+    ),
     ...createDayPlan(
       session,
       0,

@@ -1,4 +1,5 @@
 import type { SaveInsightDto } from '../../../frontend/src/services/api/generatedApi';
+import { NAMED_RETAILERS } from '../company/namedRetailers';
 import { getCyclicItem } from '../getCyclicItem';
 import { toFormData } from '../seedApi';
 import { drawShelfPhoto } from './drawPhotos';
@@ -106,8 +107,7 @@ export function generateInsights(
   dayOffsets: number[],
 ): SeedInsight[] {
   const retailers = territory.retailers.filter(
-    ({ name }) =>
-      !MAIN_INSIGHTS.some(({ retailerName }) => retailerName === name),
+    (retailer) => !NAMED_RETAILERS.includes(retailer),
   );
   const contents = random.pickItems(CONTENTS, dayOffsets.length);
   return dayOffsets.map((dayOffset, index) => ({

@@ -2,8 +2,14 @@ import type {
   VisitChangeDto,
   VisitResultDto,
 } from '../../../frontend/src/services/api/generatedApi';
+import { NAMED_RETAILERS } from '../company/namedRetailers';
 import { getCyclicItem } from '../getCyclicItem';
-import { createFix, type FieldSession, type Party } from './fieldSession';
+import {
+  createFix,
+  type FieldSession,
+  getByName,
+  type Party,
+} from './fieldSession';
 
 const BATCH_SIZE = 200;
 const FIRST_VISIT_MINUTE = 9 * 60 + 35;
@@ -48,25 +54,41 @@ export function createDayPlan(
   }));
 }
 
-/** Some retailers of the route whose turn it is on that day. */
+/**
+ * Some retailers of one route; `routeIndex` wraps around. Named retailers are
+ * left out, so that their history does not depend on the date of the seed.
+ */
 export function pickRouteStops(
-  { routes, parties, random }: FieldSession,
-  dayOffset: number,
+  { territory, routes, parties, random }: FieldSession,
+  routeIndex: number,
 ): Party[] {
-  const route = getCyclicItem(routes, dayOffset);
-  return random.pickItems(
-    parties.filter(({ routeId }) => routeId === route.id),
-    random.nextInteger(8, 13),
+  const route = getByName(
+    routes,
+    getCyclicItem(territory.routes, routeIndex).name,
   );
+  const retailers = parties.filter(
+    (party) =>
+      party.routeId === route.id &&
+      !NAMED_RETAILERS.some(({ name }) => name === party.name),
+  );
+  return random.pickItems(retailers, random.nextInteger(8, 13));
 }
 
-/** On some days the last visit is missed. */
+/**
+ * One route a day, ending with the territory's first, whose days start at
+ * `regularStop`. On some days the last visit is missed.
+ */
 export function createVisitHistory(
   session: FieldSession,
   presentDays: number[],
+  regularStop?: Party,
 ): VisitChangeDto[] {
-  return presentDays.flatMap((dayOffset) => {
-    const stops = pickRouteStops(session, dayOffset);
+  return presentDays.flatMap((dayOffset, index) => {
+    const routeIndex = presentDays.length - 1 - index;
+    const stops = pickRouteStops(session, routeIndex);
+    if (regularStop && routeIndex % session.routes.length === 0) {
+      stops.unshift(regularStop);
+    }
     const missedCount = session.random.nextBoolean(0.3) ? 1 : 0;
     return createDayPlan(session, dayOffset, stops, stops.length - missedCount);
   });
