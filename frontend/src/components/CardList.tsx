@@ -52,22 +52,24 @@ export function CardList<Item>({
 }: CardListProps<Item>): ReactElement {
   const bodyPadding = useBodyPadding();
   const refreshControl = useRefreshControl(onRefresh);
-  const lastIndex = items.length - 1;
 
+  // Depends on `items`: FlashList does not render a row again when only its index has changed.
   const renderItem = useCallback<ListRenderItem<Item>>(
     ({ item, index }) =>
       variant === 'rows' ? (
-        <CardListCell isFirst={index === 0} isLast={index === lastIndex}>
+        <CardListCell isFirst={index === 0} isLast={index === items.length - 1}>
           {renderRow(item, index)}
         </CardListCell>
       ) : (
         <View
-          style={variant === 'cards' && index < lastIndex && styles.cardGap}
+          style={
+            variant === 'cards' && index < items.length - 1 && styles.cardGap
+          }
         >
           {renderRow(item, index)}
         </View>
       ),
-    [lastIndex, renderRow, variant],
+    [items, renderRow, variant],
   );
 
   return (

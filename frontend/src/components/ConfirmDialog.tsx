@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { Card } from './Card';
+import { useHideToastOnMount } from './ToastProvider';
 
 export interface ConfirmOptions {
   title: string;
@@ -30,6 +31,8 @@ export function ConfirmDialog({
   onClose,
 }: ConfirmDialogProps): ReactElement {
   const styles = useStyles();
+  useHideToastOnMount();
+
   return (
     <Modal
       transparent

@@ -16,7 +16,7 @@ interface FigureRowProps {
   size?: 'regular' | 'large';
 }
 
-/** Equal columns. A value wider than its column moves the next figure to a new line, so no amount is truncated. */
+/** A figure that does not fit moves to a new line, so no amount is truncated. */
 export function FigureRow({
   figures,
   size = 'regular',
@@ -30,7 +30,7 @@ export function FigureRow({
         <View
           key={label}
           accessible
-          style={[styles.figure, isLarge && styles.valueFirst, { minWidth }]}
+          style={[styles.figure, isLarge ? styles.large : { minWidth }]}
         >
           <AppText variant="caption" color="secondary">
             {label}
@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     marginRight: -spacing.sm,
   },
   figure: { maxWidth: '100%', paddingRight: spacing.sm },
-  valueFirst: { flexDirection: 'column-reverse' },
+  large: { flexDirection: 'column-reverse', flexGrow: 1 },
 });

@@ -2,6 +2,7 @@ import { createUseStyles } from '../theme/createUseStyles';
 import { radius, spacing } from '../theme/metrics';
 
 export const useSheetStyles = createUseStyles(({ colors }) => ({
+  container: { pointerEvents: 'box-none' },
   backdrop: { backgroundColor: colors.scrim },
   background: {
     borderTopLeftRadius: radius.sheet,

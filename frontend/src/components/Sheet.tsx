@@ -12,7 +12,7 @@ import {
   useEffect,
   useRef,
 } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { commonText } from '../locales/common';
@@ -21,6 +21,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { IsInSheetContext } from './Input';
 import { useSheetStyles } from './Sheet.styles';
+import { useHideToastOnMount } from './ToastProvider';
 import { useAndroidBack } from './useAndroidBack';
 
 const TALL_SNAP_POINTS = ['100%'];
@@ -69,6 +70,7 @@ function OpenSheet({
     return () => Keyboard.dismiss();
   }, []);
   useAndroidBack(onClose);
+  useHideToastOnMount();
 
   function handleDismiss(): void {
     // onDismiss also fires after unmounting, when onClose could close the sheet that was opened next.
@@ -98,7 +100,7 @@ function OpenSheet({
             {title}
           </AppText>
           {subtitle !== undefined && (
-            <AppText variant="caption" color="secondary">
+            <AppText variant="caption" color="secondary" numberOfLines={3}>
               {subtitle}
             </AppText>
           )}
@@ -131,6 +133,7 @@ function OpenSheet({
       animationConfigs={ANIMATION_CONFIG}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
@@ -144,6 +147,19 @@ function OpenSheet({
         </BottomSheetScrollView>
       )}
     </BottomSheetModal>
+  );
+}
+
+/** Keeps VoiceOver inside the sheet. */
+function SheetContainer({ children }: PropsWithChildren): ReactElement {
+  const styles = useSheetStyles();
+  return (
+    <View
+      accessibilityViewIsModal
+      style={[StyleSheet.absoluteFill, styles.container]}
+    >
+      {children}
+    </View>
   );
 }
 

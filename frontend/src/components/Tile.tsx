@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radius, spacing } from '../theme/metrics';
 import type { Tone } from '../theme/themes';
@@ -8,6 +8,9 @@ import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import type { PressHandler } from './Touchable';
+
+/** At a font scale of 1. Below it, a title does not fit in half of the screen. */
+const MIN_TWO_COLUMN_WIDTH = 320;
 
 interface TileProps {
   icon: IconName;
@@ -26,11 +29,16 @@ export function Tile({
   onPress,
   isWide = false,
 }: TileProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const isFullWidth = isWide || width / fontScale < MIN_TWO_COLUMN_WIDTH;
+
   return (
-    <Card onPress={onPress} style={[styles.tile, isWide && styles.wide]}>
+    <Card onPress={onPress} style={[styles.tile, isFullWidth && styles.wide]}>
       <IconBadge icon={icon} size="tile" />
       <View style={styles.text}>
-        <AppText variant="label">{title}</AppText>
+        <AppText variant="label" numberOfLines={1}>
+          {title}
+        </AppText>
         {caption !== undefined && (
           <AppText
             variant={captionTone ? 'smallStrong' : 'small'}
@@ -41,7 +49,7 @@ export function Tile({
           </AppText>
         )}
       </View>
-      {isWide && (
+      {isFullWidth && (
         <Icon name="chevron-forward-outline" size={18} color="secondary" />
       )}
     </Card>

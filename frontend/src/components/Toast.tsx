@@ -60,6 +60,7 @@ export function Toast({ options, onHide }: ToastProps): ReactElement {
       offset={{ opened: insets.bottom }}
       style={[
         styles.container,
+        !onUndo && styles.touchTransparent,
         { bottom: insets.bottom + BOTTOM_BAR_HEIGHT + spacing.md },
       ]}
     >
@@ -84,6 +85,7 @@ export function Toast({ options, onHide }: ToastProps): ReactElement {
 
 const useStyles = createUseStyles(({ colors, tones }) => ({
   container: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+  touchTransparent: { pointerEvents: 'none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

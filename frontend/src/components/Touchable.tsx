@@ -41,7 +41,7 @@ export function Touchable({
       style={({ pressed }) => [
         style,
         pressed && pressedStyle,
-        isDisabled && styles.disabled,
+        isDisabled && !pressableProps['aria-busy'] && styles.disabled,
       ]}
     />
   );

@@ -33,8 +33,7 @@ export const attendanceText = {
     searching: 'Looking for GPS signal…',
     notAsked: 'Your phone will ask to use your location',
     notFound: 'No GPS signal yet',
-    savedWithPresent:
-      'Present saves the time and place, and cannot be changed later',
+    savedWithPresent: 'Present saves the time and place. It cannot be undone.',
     attached: 'Location attached',
     missing: 'Location missing',
     missingHint: 'Present still counts without it',
@@ -42,11 +41,11 @@ export const attendanceText = {
   },
   upload: {
     pending: {
-      title: 'Saved on this phone',
-      hint: 'It uploads when you have signal',
+      title: 'On this phone',
+      hint: 'Uploads with signal',
     },
     synced: { title: 'Uploaded', hint: 'Your manager can see it' },
-    failed: { title: 'Not uploaded', hint: 'It is still saved on this phone' },
+    failed: { title: 'Not uploaded', hint: 'Still on this phone' },
   },
   cancelDialog: {
     message:

@@ -22,7 +22,6 @@ export const authText = {
     lengthHint: (minLength: number) => `At least ${minLength} characters`,
     tooShort: (minLength: number) => `Use at least ${minLength} characters`,
     tooLong: 'Use a shorter password',
-    unchanged: 'Choose a password that is different from the current one',
     mismatch: 'The two passwords do not match',
     otherPhones: 'Changing your password signs you out on your other phones.',
     connectToChange: 'Connect to change your password',

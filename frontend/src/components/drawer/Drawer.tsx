@@ -19,6 +19,7 @@ import { Avatar } from '../Avatar';
 import { Card } from '../Card';
 import { ListRowContent } from '../ListRow';
 import { SCREEN_LINKS, type ScreenLink } from '../screenLinks';
+import { useHideToastOnMount } from '../ToastProvider';
 import { useAndroidBack } from '../useAndroidBack';
 import { useSignOut } from '../useSignOut';
 import { useDrawerStyles } from './Drawer.styles';
@@ -52,6 +53,7 @@ export function Drawer({ onClose }: { onClose: () => void }): ReactElement {
   const unsyncedCount = useAppSelector(selectUnsyncedCount);
   const confirmSignOut = useSignOut();
   useAndroidBack(onClose);
+  useHideToastOnMount();
 
   function openLink({ href }: ScreenLink): void {
     onClose();

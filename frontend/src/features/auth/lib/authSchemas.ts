@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { authText } from '../../../locales/auth';
+import { errorText } from '../../../locales/errors';
 import { INPUT_LIMITS } from '../../../services/api/inputLimits';
 
 const { minLength, maxLength } = INPUT_LIMITS.password;
@@ -26,7 +27,7 @@ export const changePasswordSchema = z
   })
   .refine((values) => values.newPassword !== values.currentPassword, {
     path: ['newPassword'],
-    error: passwordText.unchanged,
+    error: errorText.PASSWORD_UNCHANGED,
   })
   .refine((values) => values.repeatedPassword === values.newPassword, {
     path: ['repeatedPassword'],

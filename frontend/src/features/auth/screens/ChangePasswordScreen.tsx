@@ -81,7 +81,7 @@ export function ChangePasswordScreen(): ReactElement {
           secureTextEntry
           autoComplete="new-password"
           enterKeyHint="done"
-          onSubmitEditing={() => void submitForm()}
+          onSubmitEditing={isSubmitting ? undefined : () => void submitForm()}
         />
         {errors.root?.message !== undefined && (
           <Notice tone="danger" message={errors.root.message} />

@@ -67,7 +67,7 @@ export function SignInScreen(): ReactElement {
             secureTextEntry
             autoComplete="current-password"
             enterKeyHint="go"
-            onSubmitEditing={() => void submitForm()}
+            onSubmitEditing={isSubmitting ? undefined : () => void submitForm()}
           />
           {errors.root?.message !== undefined && (
             <Notice tone="danger" message={errors.root.message} />

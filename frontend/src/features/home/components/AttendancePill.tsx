@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { ATTENDANCE_APPEARANCE } from '../../../components/attendanceAppearance';
 import { SCREEN_LINKS } from '../../../components/screenLinks';
@@ -11,11 +12,15 @@ import { PillLink } from './PillLink';
 
 const { href } = SCREEN_LINKS.attendance;
 
+/** On a narrower screen the heading beside the pill needs the icon's space. */
+const MIN_WIDTH_WITH_ICON = 375;
+
 export function AttendancePill({
   record,
 }: {
   record: LocalAttendance | null;
 }): ReactElement {
+  const { width } = useWindowDimensions();
   if (!record) {
     return <PillLink href={href} label={attendanceText.notMarked} />;
   }
@@ -30,12 +35,15 @@ export function AttendancePill({
       />
     );
   }
-  const time = record.status === 'present' && formatTime(record.markedAt);
+  const time =
+    record.status === 'present' &&
+    record.markedAt &&
+    formatTime(record.markedAt);
   return (
     <PillLink
       href={href}
       tone={tone}
-      icon={icon}
+      icon={width < MIN_WIDTH_WITH_ICON ? undefined : icon}
       label={joinCaption(label, time)}
     />
   );

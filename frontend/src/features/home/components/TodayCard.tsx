@@ -86,9 +86,11 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    flexWrap: 'wrap-reverse',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
     minHeight: sizes.touchTarget,
     marginVertical: -spacing.sm,
   },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { paddingVertical: spacing.sm },
 });
