@@ -6,7 +6,7 @@ import type { Tone } from '../../../theme/themes';
 import { useTheme } from '../../../theme/useTheme';
 import { formatPercent } from '../../../utils/percent';
 
-const SIZE = 88;
+const SIZE = 94;
 const STROKE_WIDTH = 9;
 const CENTER = SIZE / 2;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;

@@ -6,7 +6,8 @@ import { useTheme } from '../../../theme/useTheme';
 import { GRID_APPEARANCE, type GridStatus } from '../lib/attendanceGrid';
 
 interface AttendanceCellProps {
-  dayNumber: number;
+  /** Omitted in the legend. */
+  dayNumber?: number;
   status: GridStatus | null;
 }
 
@@ -36,7 +37,9 @@ export function AttendanceCell({
       ]}
     >
       <AppText variant="smallStrong" color={tone}>
-        {status === 'present' ? dayNumber : teamText.attendance.symbols[status]}
+        {status === 'present' && dayNumber !== undefined
+          ? dayNumber
+          : teamText.attendance.symbols[status]}
       </AppText>
     </View>
   );

@@ -10,7 +10,7 @@ export function AttendanceLegend(): ReactElement {
     <View aria-hidden style={styles.legend}>
       {GRID_STATUSES.map((status) => (
         <View key={status} style={styles.entry}>
-          <AttendanceCell dayNumber={1} status={status} />
+          <AttendanceCell status={status} />
           <AppText variant="small" color="secondary">
             {GRID_APPEARANCE[status].label}
           </AppText>
