@@ -24,12 +24,13 @@ export const calendarText = {
   },
   form: {
     changeTitle: 'Change days off',
-    hint: 'Tap one day, or the first and the last day.',
+    noDays: 'Choose the days',
+    hint: 'Tap one day, or the first and the last',
     type: 'Type',
     allWeekOff: 'These days are already week-offs',
     dayCount: (count: number) => formatCount(count, 'day', 'days'),
     plannedVisits: (count: number) =>
-      `${formatCount(count, 'visit is', 'visits are')} planned then. You choose a new day next.`,
+      `Next, move ${formatCount(count, 'planned visit', 'planned visits')}`,
     saved: (period: string) => `${period} saved`,
   },
 } as const;

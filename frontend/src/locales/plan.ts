@@ -148,7 +148,6 @@ export const planText = {
   suggest: {
     title: 'Suggest visits',
     periodLabel: 'Period',
-    periods: { day: 'Day', week: 'Week', month: 'Rest of month' },
     startDate: 'Starting',
     visitsPerDay: 'Visits a day',
     drafting: 'Finding the stores that are due',

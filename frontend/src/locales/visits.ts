@@ -41,6 +41,7 @@ export const visitText = {
   },
   overflow: {
     label: 'Continue on the next working day',
+    hint: 'If you tick more than this day can hold',
     description: (count: number) =>
       `${formatCount(count, 'visit does', 'visits do')} not fit on this day`,
   },

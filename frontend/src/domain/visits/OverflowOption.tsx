@@ -5,7 +5,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { visitText } from '../../locales/visits';
 
 interface OverflowOptionProps {
-  /** The number of visits beyond the day's capacity. Nothing is shown unless it is positive. */
+  /** The number of visits beyond the day's capacity. */
   excessCount: number;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
@@ -14,15 +14,16 @@ interface OverflowOptionProps {
 export function OverflowOption({
   excessCount,
   ...checkboxProps
-}: OverflowOptionProps): ReactElement | null {
-  if (excessCount <= 0) {
-    return null;
-  }
+}: OverflowOptionProps): ReactElement {
   return (
     <RowGroup>
       <CheckboxRow
         title={visitText.overflow.label}
-        subtitle={visitText.overflow.description(excessCount)}
+        subtitle={
+          excessCount > 0
+            ? visitText.overflow.description(excessCount)
+            : visitText.overflow.hint
+        }
         {...checkboxProps}
       />
     </RowGroup>

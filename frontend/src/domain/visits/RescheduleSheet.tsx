@@ -8,7 +8,6 @@ import { Sheet } from '../../components/Sheet';
 import { commonText } from '../../locales/common';
 import { formatVisitCount, visitText } from '../../locales/visits';
 import type { VisitFields } from '../../services/sync/recordTypes';
-import { formatDate } from '../../utils/dateFormat';
 import {
   addDaysToDate,
   toTimestamp,
@@ -24,7 +23,7 @@ import {
 } from './describeChange';
 import { OmissionNotice } from './OmissionNotice';
 import { OverflowOption } from './OverflowOption';
-import { getMaxVisitDate, getRemainingCapacity, type Plan } from './plan';
+import { getMaxVisitDate, type Plan } from './plan';
 import type { PlanChange } from './PlanEditor';
 import { rescheduleVisits } from './rescheduleVisits';
 import { useDayAppearance } from './useDayAppearance';
@@ -70,11 +69,11 @@ function RescheduleForm({
   const [date, setDate] = useState(() => getDefaultDate(plan, visits));
   const [shouldOverflow, setShouldOverflow] = useState(isBulk);
 
-  function buildChange(): PlanChange {
+  function buildChange(options = { shouldOverflow }): PlanChange {
     return rescheduleVisits(plan, {
+      ...options,
       visits,
       date,
-      shouldOverflow,
       statusChangedAt: toTimestamp(new Date()),
     });
   }
@@ -93,6 +92,10 @@ function RescheduleForm({
   }
 
   const preview = buildChange();
+  const newDates = preview.addedVisits.map((visit) => visit.date);
+  const excessCount = buildChange({ shouldOverflow: false }).omissions.filter(
+    ({ reason }) => reason === 'dayFull',
+  ).length;
   const refusal = isBulk ? undefined : describeRefusal(preview);
 
   return (
@@ -107,11 +110,13 @@ function RescheduleForm({
       {refusal && <Notice tone="danger" message={refusal} />}
       {isBulk && (
         <>
-          <OverflowOption
-            excessCount={visits.length - getRemainingCapacity(plan, date)}
-            isChecked={shouldOverflow}
-            onChange={setShouldOverflow}
-          />
+          {excessCount > 0 && (
+            <OverflowOption
+              excessCount={excessCount}
+              isChecked={shouldOverflow}
+              onChange={setShouldOverflow}
+            />
+          )}
           <OmissionNotice omissions={preview.omissions} />
         </>
       )}
@@ -123,9 +128,9 @@ function RescheduleForm({
         />
         <Button
           label={visitText.move.submit(
-            formatDate(preview.addedVisits[0]?.date ?? date),
+            formatDateSpan(newDates.length > 0 ? newDates : [date], 'dayMonth'),
           )}
-          isDisabled={preview.addedVisits.length === 0}
+          isDisabled={newDates.length === 0}
           isLoading={isSaving}
           onPress={saveChange}
         />

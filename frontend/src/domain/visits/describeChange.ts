@@ -1,5 +1,5 @@
 import { formatVisitCount, visitText } from '../../locales/visits';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate, type DateStyle } from '../../utils/dateFormat';
 import { getMonth, type BusinessDate } from '../../utils/dates';
 import { groupBy } from '../../utils/groupBy';
 import { joinCaption } from '../../utils/text';
@@ -8,14 +8,17 @@ import type { Omission, PlanChange } from './PlanEditor';
 const MAX_OMISSION_LINES = 5;
 
 /** "Thu, 21 Jan", "21 – 23 Jan" or "29 Jan – 2 Feb", for `dates` in ascending order. */
-export function formatDateSpan(dates: readonly BusinessDate[]): string {
+export function formatDateSpan(
+  dates: readonly BusinessDate[],
+  singleDateStyle: DateStyle = 'weekdayDayMonth',
+): string {
   const from = dates.at(0);
   const to = dates.at(-1);
   if (!from || !to) {
     return '';
   }
   if (from === to) {
-    return formatDate(from, 'weekdayDayMonth');
+    return formatDate(from, singleDateStyle);
   }
   return `${formatDate(from, getMonth(from) === getMonth(to) ? 'day' : 'dayMonth')} – ${formatDate(to)}`;
 }

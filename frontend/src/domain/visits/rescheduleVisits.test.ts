@@ -97,6 +97,22 @@ describe('rescheduleVisits', () => {
     },
   );
 
+  it('moves several days to as many working days', () => {
+    const visits = [...todayVisits, ...buildDay(TOMORROW, ['Chitra'])];
+
+    const { addedVisits } = rescheduleVisits(buildPlan(visits), {
+      ...request,
+      visits,
+      date: '2027-01-23',
+    });
+
+    expect(addedVisits.map((visit) => visit.date)).toEqual([
+      '2027-01-23',
+      '2027-01-23',
+      '2027-01-25',
+    ]);
+  });
+
   it('overflows past leave and the weekly off day', () => {
     const plan = buildPlan(
       [...todayVisits, ...buildDay(TOMORROW, listShopNames(29))],

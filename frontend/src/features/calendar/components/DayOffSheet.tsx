@@ -7,16 +7,14 @@ import {
   DateRangePicker,
   type DateRange,
 } from '../../../components/DatePicker';
-import { Notice } from '../../../components/Notice';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/Sheet';
 import { getLastPlannableDate } from '../../../domain/attendance/attendanceRules';
-import { listPlannedVisits, type Plan } from '../../../domain/visits/plan';
+import type { Plan } from '../../../domain/visits/plan';
 import { useDayAppearance } from '../../../domain/visits/useDayAppearance';
 import { usePlanForm } from '../../../domain/visits/usePlanForm';
 import { calendarText } from '../../../locales/calendar';
 import { commonText } from '../../../locales/common';
-import { joinCaption } from '../../../utils/text';
 import {
   createPeriod,
   createPeriodWrite,
@@ -25,6 +23,7 @@ import {
   PLANNABLE_STATUSES,
   type DayOffPeriod,
 } from '../lib/dayOffPeriods';
+import { PeriodNotice } from './PeriodNotice';
 
 const text = calendarText.form;
 
@@ -47,7 +46,6 @@ export function DayOffSheet(props: DayOffFormProps): ReactElement {
       isOpen
       onClose={props.onClose}
       title={props.editedPeriod ? text.changeTitle : calendarText.planDayOff}
-      subtitle={text.hint}
     >
       <DayOffForm {...props} />
     </Sheet>
@@ -71,9 +69,6 @@ function DayOffForm({
   const period = range
     ? createPeriod(plan, status, range, editedPeriod)
     : { status, dates: [] };
-  const dayCount = period.dates.length;
-  const visitCount = listPlannedVisits(plan, period.dates).length;
-  const summary = joinCaption(formatPeriod(period), text.dayCount(dayCount));
 
   async function savePeriod(): Promise<void> {
     await submitWrite(
@@ -98,19 +93,7 @@ function DayOffForm({
         maxDate={getLastPlannableDate(plan.today)}
         getDayAppearance={getDayAppearance}
       />
-      {range && dayCount === 0 && (
-        <Notice tone="danger" message={text.allWeekOff} />
-      )}
-      {dayCount > 0 && visitCount === 0 && (
-        <Notice icon={ATTENDANCE_APPEARANCE[status].icon} message={summary} />
-      )}
-      {visitCount > 0 && (
-        <Notice
-          tone="warning"
-          title={summary}
-          message={text.plannedVisits(visitCount)}
-        />
-      )}
+      <PeriodNotice plan={plan} period={period} hasSelection={range !== null} />
       <ButtonRow>
         <Button
           variant="secondary"
@@ -119,7 +102,7 @@ function DayOffForm({
         />
         <Button
           label={commonText.save}
-          isDisabled={dayCount === 0}
+          isDisabled={period.dates.length === 0}
           isLoading={isSaving}
           onPress={savePeriod}
         />

@@ -25,6 +25,7 @@ export interface AddManyForm {
   /** The parties that already have a visit on the chosen date. */
   plannedIds: ReadonlySet<string>;
   checkedIds: ReadonlySet<string>;
+  availableCount: number;
   selectedCount: number;
   isAllSelected: boolean;
   toggleRetailer: (retailerId: string) => void;
@@ -84,6 +85,7 @@ export function useAddMany(currentPlan: Plan): AddManyForm {
     retailers,
     plannedIds,
     checkedIds,
+    availableCount: availableRetailers.length,
     selectedCount: selectedRetailers.length,
     isAllSelected,
     toggleRetailer,

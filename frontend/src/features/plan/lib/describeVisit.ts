@@ -36,8 +36,7 @@ export function describeVisit(
       return joinCaption(
         visit.statusChangedAt &&
           formatDateTime(visit.statusChangedAt, visit.date),
-        party && formatVisitDistance(visit, party),
-        stockistLabel,
+        (party && formatVisitDistance(visit, party)) ?? stockistLabel,
         visit.isUnplanned && planText.row.unplanned,
       );
     case 'skipped':

@@ -9,10 +9,10 @@ import {
 } from './twoOpt';
 
 const RANDOM_SEED = 20_270_101;
-const PERTURBATIONS_PER_STOP = 8;
 
-/** The search continues from a path up to this much longer than the best, to leave local optima. */
-const ACCEPTED_LENGTH_RATIO = 1.03;
+// Several short searches have a better worst case than one long search of the same cost.
+const RESTART_COUNT = 10;
+const PERTURBATIONS_PER_STOP = 1.5;
 
 /**
  * Returns `stops` with the one nearest to `origin` first and the rest ordered
@@ -28,22 +28,12 @@ export function optimizeVisitOrder<Stop extends Coordinates>(
     return nearestFirst;
   }
 
-  let currentPath = createPath(nearestFirst);
-  applyTwoOpt(currentPath, currentPath);
-  let bestPath = currentPath;
-  let bestLengthKm = measurePathKm(bestPath);
-
   const getRandom = createSeededRandom(RANDOM_SEED);
-  const perturbationCount = PERTURBATIONS_PER_STOP * stops.length;
-  for (let iteration = 0; iteration < perturbationCount; iteration++) {
-    const path = perturbAndRepair(currentPath, getRandom);
-    const lengthKm = measurePathKm(path);
-    if (lengthKm < bestLengthKm * ACCEPTED_LENGTH_RATIO) {
-      currentPath = path;
-    }
-    if (lengthKm < bestLengthKm - MIN_GAIN_KM) {
+  let bestPath = createPath(nearestFirst);
+  for (let restart = 0; restart < RESTART_COUNT; restart++) {
+    const path = improvePath(shufflePath(bestPath, getRandom), getRandom);
+    if (measurePathKm(path) < measurePathKm(bestPath) - MIN_GAIN_KM) {
       bestPath = path;
-      bestLengthKm = lengthKm;
     }
   }
   return bestPath.map((node) => node.stop);
@@ -64,8 +54,39 @@ function sortByDistance<Stop extends Coordinates>(
     );
 }
 
+/** The first node keeps its position. */
+function shufflePath<Stop>(
+  path: Path<Stop>,
+  getRandom: () => number,
+): Path<Stop> {
+  return path
+    .map((node, index) => ({ node, sortKey: index === 0 ? 0 : getRandom() }))
+    .sort((entryA, entryB) => entryA.sortKey - entryB.sortKey)
+    .map((entry) => entry.node);
+}
+
+/** Applies 2-opt, then keeps every perturbation that shortens the path. */
+function improvePath<Stop>(
+  initialPath: Path<Stop>,
+  getRandom: () => number,
+): Path<Stop> {
+  let bestPath = initialPath.slice();
+  applyTwoOpt(bestPath, initialPath);
+  let bestLengthKm = measurePathKm(bestPath);
+  const perturbationCount = PERTURBATIONS_PER_STOP * bestPath.length;
+  for (let iteration = 0; iteration < perturbationCount; iteration++) {
+    const path = perturbPath(bestPath, getRandom);
+    const lengthKm = measurePathKm(path);
+    if (lengthKm < bestLengthKm) {
+      bestPath = path;
+      bestLengthKm = lengthKm;
+    }
+  }
+  return bestPath;
+}
+
 /** Swaps two adjacent random segments (a double-bridge move) in a copy of `path`, then applies 2-opt. */
-function perturbAndRepair<Stop>(
+function perturbPath<Stop>(
   path: Path<Stop>,
   getRandom: () => number,
 ): Path<Stop> {

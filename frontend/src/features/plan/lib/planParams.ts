@@ -1,8 +1,15 @@
 import { z } from 'zod';
 
-export const PLAN_VIEWS = ['day', 'week', 'month'] as const;
+import { planText } from '../../../locales/plan';
+
+const PLAN_VIEWS = ['day', 'week', 'month'] as const;
 
 export type PlanView = (typeof PLAN_VIEWS)[number];
+
+export const PLAN_VIEW_OPTIONS = PLAN_VIEWS.map((value) => ({
+  value,
+  label: planText.views[value],
+}));
 
 /** The query parameters of the plan screens. A malformed one is ignored. */
 export const planParamsSchema = z.object({

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/CardList';
@@ -8,10 +9,13 @@ import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { useLocationState } from '../../../domain/location/useCurrentLocation';
 import { RoutePicker } from '../../../domain/territory/RoutePicker';
+import { getPartySearchText } from '../../../domain/territory/searchText';
 import { useRoutesById } from '../../../domain/territory/useTerritory';
+import { OmissionNotice } from '../../../domain/visits/OmissionNotice';
 import { planText } from '../../../locales/plan';
 import { territoryText } from '../../../locales/territory';
 import type { RetailerDto } from '../../../services/api/generatedApi';
+import { spacing } from '../../../theme/metrics';
 import { useSearchResults } from '../../../utils/useSearchResults';
 import { AddManyFields } from '../components/add-many/AddManyFields';
 import { RetailerCheckbox } from '../components/add-many/RetailerCheckbox';
@@ -28,8 +32,8 @@ export function AddManyScreen(): ReactElement {
   );
 }
 
-function getSearchText({ name, code, address }: RetailerDto): string {
-  return `${name} ${code} ${address ?? ''}`;
+function getRetailerSearchText(retailer: RetailerDto): string {
+  return getPartySearchText({ item: retailer, distanceKm: null });
 }
 
 function AddManyContent({ plan, query }: LoadedPlan): ReactElement {
@@ -38,8 +42,12 @@ function AddManyContent({ plan, query }: LoadedPlan): ReactElement {
   const { fix } = useLocationState();
   const [isPickerOpen, setIsPickerOpen] = useState(form.routeId === null);
   const [searchText, setSearchText] = useState('');
-  const matches = useSearchResults(form.retailers, getSearchText, searchText);
-  const { addedVisits } = form.preview;
+  const matches = useSearchResults(
+    form.retailers,
+    getRetailerSearchText,
+    searchText,
+  );
+  const { addedVisits, omissions } = form.preview;
   const dayCount = new Set(addedVisits.map((visit) => visit.date)).size;
   const openPicker = (): void => setIsPickerOpen(true);
 
@@ -115,6 +123,11 @@ function AddManyContent({ plan, query }: LoadedPlan): ReactElement {
           )
         }
       </QueryView>
+      {omissions.length > 0 && (
+        <View style={styles.omissions}>
+          <OmissionNotice omissions={omissions} />
+        </View>
+      )}
       <RoutePicker
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
@@ -125,3 +138,7 @@ function AddManyContent({ plan, query }: LoadedPlan): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  omissions: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
@@ -21,12 +22,10 @@ import { WeekView } from '../components/WeekView';
 import { usePlanParams } from '../hooks/usePlanParams';
 import { usePlanSheet } from '../hooks/usePlanSheet';
 import { showPlanView } from '../lib/planNavigation';
-import { PLAN_VIEWS } from '../lib/planParams';
+import { PLAN_VIEW_OPTIONS } from '../lib/planParams';
 
-const VIEW_OPTIONS = PLAN_VIEWS.map((value) => ({
-  value,
-  label: planText.views[value],
-}));
+/** In a narrower window, or with larger text, the two buttons share a line only without their icons. */
+const MIN_WIDTH_FOR_ICONS = 375;
 
 export function PlanScreen(): ReactElement {
   const today = useToday();
@@ -34,6 +33,8 @@ export function PlanScreen(): ReactElement {
   const query = usePlan(getMonth(date));
   const { sheet, openSheet, closeSheet } = usePlanSheet();
   useCurrentLocation({ shouldAsk: false });
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
   const isUnavailable = query.data === undefined;
 
   return (
@@ -66,7 +67,7 @@ export function PlanScreen(): ReactElement {
         <>
           <SegmentedControl
             label={planText.views.label}
-            options={VIEW_OPTIONS}
+            options={PLAN_VIEW_OPTIONS}
             value={view}
             onChange={(newView) => showPlanView(newView, date)}
           />
@@ -77,7 +78,7 @@ export function PlanScreen(): ReactElement {
         <>
           <Button
             variant="secondary"
-            icon="list-outline"
+            icon={hasIcons ? 'list-outline' : undefined}
             label={planText.suggest.title}
             isDisabled={isUnavailable}
             onPress={() =>
@@ -85,7 +86,7 @@ export function PlanScreen(): ReactElement {
             }
           />
           <Button
-            icon="add-outline"
+            icon={hasIcons ? 'add-outline' : undefined}
             label={planText.addVisit}
             isDisabled={isUnavailable}
             onPress={() => openSheet({ type: 'add', party: null })}

@@ -4,7 +4,6 @@ import { AppText } from '../../../../components/AppText';
 import { Button } from '../../../../components/Button';
 import { SelectField } from '../../../../components/SelectField';
 import { SplitRow } from '../../../../components/SplitRow';
-import { OmissionNotice } from '../../../../domain/visits/OmissionNotice';
 import { OverflowOption } from '../../../../domain/visits/OverflowOption';
 import { getRemainingCapacity } from '../../../../domain/visits/plan';
 import { planText } from '../../../../locales/plan';
@@ -26,8 +25,14 @@ export function AddManyFields({
   routeName,
   onRoutePress,
 }: AddManyFieldsProps): ReactElement {
-  const { plan, schedule, updateSchedule, preview, selectedCount, retailers } =
-    form;
+  const {
+    plan,
+    schedule,
+    updateSchedule,
+    preview,
+    selectedCount,
+    availableCount,
+  } = form;
   const remainingCapacity = getRemainingCapacity(plan, schedule.date);
 
   return (
@@ -57,16 +62,18 @@ export function AddManyFields({
               )
         }
       />
-      <OverflowOption
-        excessCount={selectedCount - remainingCapacity}
-        isChecked={schedule.shouldOverflow}
-        onChange={(shouldOverflow) => updateSchedule({ shouldOverflow })}
-      />
-      <OmissionNotice omissions={preview.omissions} />
-      {retailers.length > 0 && (
+      {/* Shown before it is needed: appearing later would shift the rows that the user is ticking. */}
+      {availableCount > remainingCapacity && (
+        <OverflowOption
+          excessCount={selectedCount - remainingCapacity}
+          isChecked={schedule.shouldOverflow}
+          onChange={(shouldOverflow) => updateSchedule({ shouldOverflow })}
+        />
+      )}
+      {availableCount > 0 && (
         <SplitRow>
           <AppText variant="overline" color="secondary">
-            {text.selectedCount(selectedCount, retailers.length)}
+            {text.selectedCount(selectedCount, availableCount)}
           </AppText>
           <Button
             variant="text"

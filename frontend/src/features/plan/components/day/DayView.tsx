@@ -11,9 +11,11 @@ import { useFindParty } from '../../../../domain/territory/useFindParty';
 import type { Plan } from '../../../../domain/visits/plan';
 import { isPlanned } from '../../../../domain/visits/visitStatus';
 import { planText } from '../../../../locales/plan';
+import type { LocalVisit } from '../../../../services/sync/recordTypes';
 import { spacing } from '../../../../theme/metrics';
 import type { BusinessDate } from '../../../../utils/dates';
 import { useDayOrder } from '../../hooks/useDayOrder';
+import { useInitialScroll } from '../../hooks/useInitialScroll';
 import { useMarkDone } from '../../hooks/useMarkDone';
 import { describeVisit } from '../../lib/describeVisit';
 import type { OpenSheet } from '../../lib/planSheet';
@@ -46,17 +48,21 @@ export function DayView({
     () => Gesture.Pan().activeOffsetY(PAN_THRESHOLD).failOffsetX(PAN_THRESHOLD),
     [],
   );
+  const isToday = date === plan.today;
+  const scrollProps = useInitialScroll<LocalVisit>(
+    isToday ? visits.findIndex(isPlanned) : 0,
+  );
 
   if (visits.length === 0) {
     return <EmptyDay plan={plan} date={date} />;
   }
 
-  const isToday = date === plan.today;
   const origin = isToday ? fix : null;
   const firstPlannedVisit = visits.find(isPlanned);
 
   return (
     <ReorderableList
+      {...scrollProps}
       data={visits}
       keyExtractor={(visit) => visit.id}
       panGesture={panGesture}

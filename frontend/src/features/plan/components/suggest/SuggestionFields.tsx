@@ -8,16 +8,11 @@ import type { Plan } from '../../../../domain/visits/plan';
 import { planText } from '../../../../locales/plan';
 import { MAX_VISITS_PER_DAY } from '../../../../services/api/inputLimits';
 import { sizes, spacing } from '../../../../theme/metrics';
-import { PLAN_VIEWS } from '../../lib/planParams';
+import { PLAN_VIEW_OPTIONS } from '../../lib/planParams';
 import type { SuggestionSettings } from '../../lib/suggest/settings';
 import { PlanDateField } from '../PlanDateField';
 
 const text = planText.suggest;
-
-const PERIOD_OPTIONS = PLAN_VIEWS.map((value) => ({
-  value,
-  label: text.periods[value],
-}));
 
 interface SuggestionFieldsProps {
   plan: Plan;
@@ -34,7 +29,7 @@ export function SuggestionFields({
     <>
       <SegmentedControl
         label={text.periodLabel}
-        options={PERIOD_OPTIONS}
+        options={PLAN_VIEW_OPTIONS}
         value={settings.period}
         onChange={(period) => onChange({ period })}
       />

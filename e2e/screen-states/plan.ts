@@ -1,0 +1,236 @@
+import { buildRetailer } from '../../dev/fakes/api/builders';
+import { addDaysToDate, getToday } from '../../frontend/src/utils/dates';
+import type { AppDriver } from '../support/AppDriver';
+import { createLongValueState } from '../support/longValues';
+import {
+  createServerVisits,
+  getVisitRow,
+  openPlan,
+  pickParty,
+  runVisitAction,
+  selectOption,
+} from '../support/plan';
+import { createReadStates } from '../support/readStates';
+import type { ScreenState } from '../support/screenStates';
+import type { TestServer } from '../support/TestServer';
+import { moveTouch } from '../support/touch';
+
+function getDayUrl(dayOffset: number): string {
+  return `/plan?date=${addDaysToDate(getToday(), dayOffset)}`;
+}
+
+async function runMenuAction(
+  app: AppDriver,
+  actionName: RegExp,
+): Promise<void> {
+  await app.getButton('More actions').click();
+  await app.getButton(actionName).click();
+}
+
+async function fillWeeklyVisit(app: AppDriver): Promise<void> {
+  await openPlan(app, getDayUrl(1));
+  await app.getButton('Add visit').click();
+  await app.getButton(/^Retailer or stockist/).click();
+  await pickParty(app, 'Lakshmi Provisions');
+  await selectOption(app, 'Weekly');
+}
+
+async function openEndingSeries(
+  app: AppDriver,
+  server: TestServer,
+): Promise<void> {
+  await server.runQuery(
+    `UPDATE visits SET recurrence = 'weekly', series_id = id, series_start_date = date WHERE date = $1`,
+    [getToday()],
+  );
+  await openPlan(app, '/plan?view=month');
+}
+
+async function openSuggestions(app: AppDriver): Promise<void> {
+  await openPlan(app, '/plan/suggest?view=week');
+  await app.getText(/^Untick/).waitFor();
+}
+
+const dayState: ScreenState = {
+  name: 'plan-day',
+  isPrimary: true,
+  open: ({ app }) => openPlan(app),
+};
+
+const suggestState: ScreenState = {
+  name: 'plan-suggest',
+  isPrimary: true,
+  open: ({ app }) => openSuggestions(app),
+};
+
+export const screenStates: ScreenState[] = [
+  dayState,
+  createLongValueState(dayState),
+  ...createReadStates({
+    name: 'plan-day',
+    role: 'supervisor',
+    url: '/plan',
+    apiPath: '/visits',
+    empty: { body: [], title: /^(No visits planned|Week-off)$/ },
+  }),
+  {
+    name: 'plan-day-in-progress',
+    async open({ app }) {
+      await openPlan(app);
+      await app.getButton('Done: Anand Super Mart').click();
+      await app.getButton('Done: Velan Stockists').click();
+      await runVisitAction(app, 'New Star Bakery', 'Skip');
+      await selectOption(app, 'Shop closed');
+      await app.getButton('Skip visit').click();
+      await app.page.getByRole('dialog').waitFor({ state: 'detached' });
+      await moveTouch(getVisitRow(app, 'Green Cross Chemist'), {
+        deltaX: -170,
+      });
+    },
+  },
+  {
+    name: 'plan-day-unsynced',
+    async open({ app, page }) {
+      await openPlan(app);
+      await page.route('**/visits{,/*}', (route) =>
+        route.fulfill({
+          status: 422,
+          json: { code: 'PARTY_NOT_FOUND', message: 'Unknown partyId' },
+        }),
+      );
+      await app.getButton('Done: Anand Super Mart').click();
+      await app.getButton('Retry').waitFor();
+      await app.setDeviceState({ isOnline: false });
+      await app.getButton('Use nearest order').click();
+    },
+  },
+  {
+    name: 'plan-day-missed',
+    async open({ app, server }) {
+      await server.runQuery('UPDATE visits SET date = date - 1');
+      await openPlan(app, getDayUrl(-1));
+    },
+  },
+  {
+    name: 'plan-day-location-denied',
+    async open({ app }) {
+      await app.setDeviceState({ locationAccess: 'denied' });
+      await openPlan(app);
+    },
+  },
+  {
+    name: 'plan-week',
+    isPrimary: true,
+    open: ({ app }) => openPlan(app, '/plan?view=week'),
+  },
+  {
+    name: 'plan-month',
+    isPrimary: true,
+    open: ({ app, server }) => openEndingSeries(app, server),
+  },
+  {
+    name: 'plan-extend-series',
+    async open({ app, server }) {
+      await openEndingSeries(app, server);
+      await app.getButton('Extend').click();
+    },
+  },
+  {
+    name: 'plan-menu',
+    async open({ app }) {
+      await openPlan(app);
+      await app.getButton('More actions').click();
+    },
+  },
+  {
+    name: 'plan-visit-actions',
+    isPrimary: true,
+    async open({ app }) {
+      await openPlan(app);
+      await getVisitRow(app, 'Lakshmi Provisions').click();
+    },
+  },
+  {
+    name: 'plan-add-visit',
+    isPrimary: true,
+    async open({ app, server }) {
+      await createServerVisits(server, addDaysToDate(getToday(), 8), 30);
+      await fillWeeklyVisit(app);
+    },
+  },
+  {
+    name: 'plan-add-visit-invalid',
+    async open({ app, server }) {
+      await createServerVisits(server, addDaysToDate(getToday(), 1), 30);
+      await openPlan(app, getDayUrl(1));
+      await app.getButton('Add visit').click();
+      await app.getButton('Save visit').click();
+    },
+  },
+  ...['Edit', 'Delete'].map((actionName): ScreenState => ({
+    name: `plan-${actionName.toLowerCase()}-series`,
+    async open({ app }) {
+      await fillWeeklyVisit(app);
+      await app.getButton('Save visit').click();
+      await runVisitAction(app, 'Lakshmi Provisions', actionName);
+    },
+  })),
+  {
+    name: 'plan-skip-invalid',
+    isPrimary: true,
+    async open({ app }) {
+      await openPlan(app);
+      await runVisitAction(app, 'Green Cross Chemist', 'Skip');
+      await app.getButton('Skip visit').click();
+    },
+  },
+  {
+    name: 'plan-reschedule',
+    isPrimary: true,
+    async open({ app }) {
+      await openPlan(app);
+      await runVisitAction(app, 'Green Cross Chemist', 'Reschedule');
+    },
+  },
+  {
+    name: 'plan-move-remaining',
+    async open({ app, server }) {
+      await createServerVisits(server, addDaysToDate(getToday(), 1), 27);
+      await openPlan(app);
+      await runMenuAction(app, /^Move remaining visits/);
+    },
+  },
+  {
+    name: 'plan-add-many',
+    isPrimary: true,
+    async open({ app }) {
+      await openPlan(app, '/plan/add-many');
+      await app.page.getByRole('dialog').getByText('Adyar Market').click();
+      await app.getButton('Tick all').click();
+    },
+  },
+  suggestState,
+  createLongValueState(suggestState),
+  {
+    name: 'plan-suggest-none-due',
+    async open({ app, page }) {
+      await page.route('**/retailers', (route) =>
+        route.fulfill({
+          json: [buildRetailer({ lastVisitedAt: new Date().toISOString() })],
+        }),
+      );
+      await openPlan(app, '/plan/suggest');
+      await app.getText('No stores are due').waitFor();
+    },
+  },
+  {
+    name: 'plan-map',
+    isPrimary: true,
+    open: ({ app }) => openPlan(app, '/plan/map'),
+  },
+  {
+    name: 'plan-map-empty',
+    open: ({ app }) =>
+      openPlan(app, `/plan/map?date=${addDaysToDate(getToday(), 1)}`),
+  },
+];
