@@ -2,7 +2,13 @@ import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
 import which from 'which';
 import { DEVELOPMENT_SETTINGS } from '../../dev/server/serverEnvironment';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell is preferred because it has no browser interface to render.
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromium(): string {
   const executablePath = CHROMIUM_COMMANDS.map((command) =>
