@@ -1,4 +1,7 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { User } from '../src/users/user.entity.js';
 import { captureLogs } from './support/logs.js';
 import { postInsight } from './support/record-requests.js';
 import { useTestServer } from './support/test-server.js';
@@ -113,6 +116,29 @@ describe('logs', () => {
       .set('X-Request-Id', 'proxy-request-1');
 
     expect(response.headers['x-request-id']).toBe('proxy-request-1');
+  });
+
+  it('report an interrupted upload as a closed connection, not as an error', async () => {
+    const entries = captureLogs();
+    const upload = request(`${server.url}/insights`, {
+      method: 'POST',
+      headers: {
+        Authorization: `Bearer ${user.token}`,
+        'Content-Type': 'multipart/form-data; boundary=x',
+      },
+    });
+    upload.write('--x\r\n');
+    // The guard sets lastSeenAt just before the body is read.
+    await expect
+      .poll(() => server.database.findOneBy(User, { id: user.id }))
+      .toMatchObject({ lastSeenAt: expect.any(Date) });
+
+    await once(upload.destroy(), 'error');
+    await server.http.get('/health');
+
+    await expect
+      .poll(() => entries.map(([message]) => message))
+      .toEqual(['Connection closed', 'Request completed']);
   });
 
   it('contain no password or token', async () => {

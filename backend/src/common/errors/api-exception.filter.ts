@@ -19,6 +19,11 @@ export class ApiExceptionFilter implements ExceptionFilter {
 
   catch(error: unknown, host: ArgumentsHost): void {
     const response = host.switchToHttp().getResponse<Response>();
+    // A phone that loses signal during an upload is not a server error, and nobody awaits the response.
+    if (response.req.destroyed && !response.req.complete) {
+      return;
+    }
+
     const { status, body } = this.describeError(error, getRequestId(response));
     if (response.headersSent) {
       response.destroy();
