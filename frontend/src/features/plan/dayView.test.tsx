@@ -312,7 +312,7 @@ describe('a day', () => {
     await renderApp('/plan', { server: createTodayServer() });
     await pressButton('Show today on the map');
 
-    await pressButton('Chitra · Stop 3 · Planned');
+    await pressButton('Pin: Chitra, Stop 3 · Planned');
 
     expect(
       screen.getByRole('button', { name: 'Navigate to Chitra' }),

@@ -40,7 +40,7 @@ const useStyles = createUseStyles(({ colors }) => ({
   badge: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 46,
+    width: sizes.touchTarget,
     minHeight: sizes.control,
     borderWidth: 2,
     borderColor: 'transparent',

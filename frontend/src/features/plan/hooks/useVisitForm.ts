@@ -6,10 +6,15 @@ import {
   appendOmissionCount,
   describeRefusal,
 } from '../../../domain/visits/describeChange';
-import { listStops, type Plan } from '../../../domain/visits/plan';
+import {
+  getRemainingCapacity,
+  listStops,
+  type Plan,
+} from '../../../domain/visits/plan';
 import type { Omission } from '../../../domain/visits/PlanEditor';
 import { usePlanForm } from '../../../domain/visits/usePlanForm';
 import { planText } from '../../../locales/plan';
+import { visitText } from '../../../locales/visits';
 import { MAX_VISITS_PER_DAY } from '../../../services/api/inputLimits';
 import type { VisitFields } from '../../../services/sync/recordTypes';
 import type { BusinessDate } from '../../../utils/dates';
@@ -73,8 +78,16 @@ export function useVisitForm({
     (editedVisit
       ? editVisit(plan, editedVisit, { ...schedule, party, scope })
       : addVisits(plan, { ...schedule, parties: [party] }));
-  const refusal =
-    change && isEmptyChange(change) ? describeRefusal(change) : undefined;
+  const refusal = findRefusal();
+
+  function findRefusal(): string | undefined {
+    if (change) {
+      return isEmptyChange(change) ? describeRefusal(change) : undefined;
+    }
+    const isFull =
+      recurrence === 'none' && getRemainingCapacity(plan, date) === 0;
+    return isFull ? visitText.refusal.dayFull : undefined;
+  }
 
   function listPreviewDates(): BusinessDate[] {
     if (!change) {

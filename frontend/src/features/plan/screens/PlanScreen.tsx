@@ -1,6 +1,5 @@
-import { router } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
@@ -19,13 +18,14 @@ import { WeekStrip } from '../components/day/WeekStrip';
 import { MonthView } from '../components/MonthView';
 import { PlanSheets } from '../components/sheets/PlanSheets';
 import { WeekView } from '../components/WeekView';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { usePlanParams } from '../hooks/usePlanParams';
 import { usePlanSheet } from '../hooks/usePlanSheet';
 import { showPlanView } from '../lib/planNavigation';
 import { PLAN_VIEW_OPTIONS } from '../lib/planParams';
 
-/** In a narrower window, or with larger text, the two buttons share a line only without their icons. */
-const MIN_WIDTH_FOR_ICONS = 375;
+// From iOS 26 a swipe to the right anywhere on a screen goes back, which would compete with the Done swipe.
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function PlanScreen(): ReactElement {
   const today = useToday();
@@ -33,8 +33,7 @@ export function PlanScreen(): ReactElement {
   const query = usePlan(getMonth(date));
   const { sheet, openSheet, closeSheet } = usePlanSheet();
   useCurrentLocation({ shouldAsk: false });
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const hasIcons = !useIsNarrowLayout();
   const isUnavailable = query.data === undefined;
 
   return (
@@ -94,6 +93,7 @@ export function PlanScreen(): ReactElement {
         </>
       }
     >
+      <Stack.Screen options={SCREEN_OPTIONS} />
       <QueryView
         query={query}
         skeleton={view === 'month' ? <PlanMonthSkeleton /> : undefined}

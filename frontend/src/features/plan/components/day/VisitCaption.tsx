@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../../components/AppText';
 import { SyncStatePill } from '../../../../components/SyncStatePill';
+import { useIsOnline } from '../../../../domain/connectivity/useConnectivity';
 import type { SyncState } from '../../../../services/sync/recordTypes';
 import { spacing } from '../../../../theme/metrics';
+
+const PENDING_PILL_DELAY_MS = 2000;
 
 interface VisitCaptionProps {
   caption: string;
@@ -25,8 +28,30 @@ export function VisitCaption({
       >
         {caption}
       </AppText>
-      <SyncStatePill syncState={syncState} />
+      {syncState === 'pending' ? (
+        <PendingPill />
+      ) : (
+        <SyncStatePill syncState={syncState} />
+      )}
     </View>
+  );
+}
+
+/** Online it appears after a delay, so that a prompt upload does not resize the row twice. */
+function PendingPill(): ReactElement | null {
+  const isOnline = useIsOnline();
+  const [isDelayOver, setIsDelayOver] = useState(false);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(
+      () => setIsDelayOver(true),
+      PENDING_PILL_DELAY_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, []);
+
+  return isOnline && !isDelayOver ? null : (
+    <SyncStatePill syncState="pending" />
   );
 }
 

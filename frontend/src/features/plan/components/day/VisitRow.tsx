@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
-import { Button } from '../../../../components/Button';
+import { ButtonRow } from '../../../../components/ButtonRow';
 import { CardListCell } from '../../../../components/CardListCell';
 import { Icon } from '../../../../components/Icon';
 import { ListRow } from '../../../../components/ListRow';
@@ -23,10 +23,11 @@ import type { LocalVisit } from '../../../../services/sync/recordTypes';
 import { sizes, spacing } from '../../../../theme/metrics';
 import { playLightHaptic } from '../../../../utils/haptics';
 import { joinCaption } from '../../../../utils/text';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import type { OpenSheet } from '../../lib/planSheet';
 import { canEditVisit, canMarkDone } from '../../lib/statusRules';
 import { StopBadge } from '../StopBadge';
-import { NavigateButton } from './NavigateButton';
+import { NextStopButtons } from './NextStopButtons';
 import { SwipeableVisit } from './SwipeableVisit';
 import { VisitCaption } from './VisitCaption';
 
@@ -56,6 +57,7 @@ export const VisitRow = memo(function VisitRow({
   const status = getDisplayStatus(visit, today);
   const { label: statusLabel, tone } = VISIT_APPEARANCE[status];
   const isDraggable = canEditVisit(visit, today);
+  const hasButtonsBelow = useIsNarrowLayout() && isNext;
   const fullCaption = joinCaption(isNext && planText.row.next, caption);
 
   function startDrag(): void {
@@ -64,15 +66,22 @@ export const VisitRow = memo(function VisitRow({
   }
 
   const nextStopButtons = (
-    <>
-      <NavigateButton visit={visit} />
-      <Button
-        size="compact"
-        label={commonText.done}
-        aria-label={planText.row.markDone(visit.partyName)}
-        onPress={() => onMarkDone(visit)}
-      />
-    </>
+    <NextStopButtons
+      visit={visit}
+      hasNavigateLabel={hasButtonsBelow}
+      onDone={() => onMarkDone(visit)}
+    />
+  );
+  const footer = (visit.failure !== null || hasButtonsBelow) && (
+    <View style={styles.footer}>
+      {visit.failure && (
+        <SyncFailureNotice
+          reason={getErrorMessage(visit.failure)}
+          onRetry={() => retryRecord('visit', visit.id)}
+        />
+      )}
+      {hasButtonsBelow && <ButtonRow>{nextStopButtons}</ButtonRow>}
+    </View>
   );
   // Screen readers reorder through Edit, because the handle responds only to a drag.
   const dragHandle = (
@@ -113,15 +122,12 @@ export const VisitRow = memo(function VisitRow({
           trailing={
             status !== 'planned' && <Pill label={statusLabel} tone={tone} />
           }
-          actions={isNext ? nextStopButtons : isDraggable && dragHandle}
-          footer={
-            visit.failure && (
-              <SyncFailureNotice
-                reason={getErrorMessage(visit.failure)}
-                onRetry={() => retryRecord('visit', visit.id)}
-              />
-            )
+          actions={
+            isNext && !hasButtonsBelow
+              ? nextStopButtons
+              : isDraggable && dragHandle
           }
+          footer={footer}
           hasChevron={false}
           onPress={() => onOpenSheet({ type: 'actions', visit })}
           onLongPress={isDraggable ? startDrag : undefined}
@@ -132,6 +138,7 @@ export const VisitRow = memo(function VisitRow({
 });
 
 const styles = StyleSheet.create({
+  footer: { gap: spacing.sm },
   dragHandle: {
     alignItems: 'center',
     justifyContent: 'center',
