@@ -46,6 +46,30 @@ describe('CSV layouts', () => {
     expect(await getBalances()).toEqual([60000, -500]);
   });
 
+  it.each([
+    ['59500', []],
+    ['2 parties', []],
+    [
+      '60500',
+      [
+        'The column "outstanding" adds up to 59500.00, but its total is 60500; check for missing rows or lost Dr/Cr signs (row 4)',
+      ],
+    ],
+  ])(
+    'compares the total %j with the sum of the rows',
+    async (total, warnings) => {
+      const { body } = await importFile(
+        'credit',
+        `${CLEAN_FILE}Total,${total}`,
+      ).expect(200);
+
+      expect(body.warnings).toEqual([
+        'Ignored a total row (row 4)',
+        ...warnings,
+      ]);
+    },
+  );
+
   it('ignores subtotals but keeps a category whose name ends in Total', async () => {
     await importFile(
       'targets',

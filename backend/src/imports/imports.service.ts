@@ -112,10 +112,10 @@ export class ImportsService {
   ): Promise<ImportReportDto> {
     const table = await findTable(source, definition.columns);
     const reporter = new ImportReporter(table);
-    const dataRows = selectDataRows(table, definition.keyColumns, reporter);
+    const body = selectDataRows(table, definition.keyColumns, reporter);
 
     let writtenRowCount = 0;
-    options.onProgress?.(writtenRowCount, dataRows.length);
+    options.onProgress?.(writtenRowCount, body.dataRows.length);
     const context: ImportContext & ParseContext = {
       manager,
       asOf,
@@ -130,16 +130,11 @@ export class ImportsService {
         reporter.countRows(outcome, rowCount);
         if (outcome === 'cleared') return;
         writtenRowCount += rowCount;
-        options.onProgress?.(writtenRowCount, dataRows.length);
+        options.onProgress?.(writtenRowCount, body.dataRows.length);
       },
     };
 
-    const parsedRows = await parseRows(
-      dataRows,
-      table.columns,
-      context,
-      reporter,
-    );
+    const parsedRows = await parseRows(body, table.columns, context, reporter);
     const rowsByKey = groupRowsByKey(parsedRows, definition);
     const distinctRows = removeDuplicates(rowsByKey, definition, reporter);
     const validRows = await applyRowRules(

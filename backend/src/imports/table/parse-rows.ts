@@ -9,8 +9,9 @@ import type {
 import { InvalidCellError } from '../import-errors.js';
 import type { ImportReporter } from '../import-reporter.js';
 import { type Cell, hasEncodingDamage, isEmptyCell } from '../readers/sheet.js';
+import { describeTotalMismatch } from './describe-total-mismatch.js';
 import type { TableColumn } from './find-table.js';
-import type { DataRow } from './select-data-rows.js';
+import type { TableBody } from './select-data-rows.js';
 
 const PLACEHOLDER = /^(?:n\.?\/?a\.?|null|none|nil|not available|""|[-–—.]+)$/i;
 const SPREADSHEET_ERROR = /^#(?:N\/A|[A-Z/0]+[!?]|#+)$/;
@@ -49,14 +50,14 @@ function parseCell(
  * result includes invalid rows, without their invalid properties.
  */
 export async function parseRows(
-  dataRows: DataRow[],
+  { dataRows, grandTotalRow }: TableBody,
   columns: TableColumn[],
   context: ParseContext,
   reporter: ImportReporter,
 ): Promise<Row<Columns>[]> {
   const rows: Row<Columns>[] = dataRows.map(({ rowNumber }) => ({ rowNumber }));
 
-  for (const { name, index, column } of columns) {
+  for (const { name, header, index, column } of columns) {
     const cells = dataRows.map((row) =>
       index < row.cells.length ? row.cells[index] : '',
     );
@@ -76,6 +77,19 @@ export async function parseRows(
         reporter.rejectRow(row, name, error.message);
       }
     });
+
+    if (grandTotalRow) {
+      const mismatch = describeTotalMismatch(
+        rows.map((row) => row[name]),
+        grandTotalRow.cells[index],
+        parse,
+      );
+      if (mismatch)
+        reporter.addWarning(
+          `The column "${header}" ${mismatch}`,
+          grandTotalRow.rowNumber,
+        );
+    }
     // Lets the server answer other requests during a long import.
     await setImmediate();
   }

@@ -12,6 +12,12 @@ export interface DataRow {
   cells: Cell[];
 }
 
+export interface TableBody {
+  dataRows: DataRow[];
+  /** The row that totals all data rows, if there is one. */
+  grandTotalRow?: DataRow;
+}
+
 const TOTAL_LABEL = /^(?:grand|net|sub)?[ -]?totals?\W*$/i;
 const GROUP_TOTAL_LABEL =
   /(?:^| )(?:sub-?)?totals?\W*$|^(?:grand )?totals? (?:for |of |rows|records|\()/i;
@@ -76,13 +82,14 @@ export function selectDataRows(
   table: Table,
   keyColumns: string[],
   reporter: ImportReporter,
-): DataRow[] {
+): TableBody {
   const { sheet, headerIndex, columns } = table;
   const keyIndexes = columns
     .filter(({ name }) => keyColumns.includes(name))
     .map(({ index }) => index);
 
   const rows: DataRow[] = [];
+  const totalRows: DataRow[] = [];
   sheet.rows.forEach((cells, rowIndex) => {
     if (cells.every(isEmptyCell)) return;
     const rowNumber = rowIndex + sheet.firstRowNumber;
@@ -91,6 +98,7 @@ export function selectDataRows(
     if (rowIndex <= headerIndex) return;
 
     if (isTotalRow(cells, keyIndexes)) {
+      totalRows.push({ rowNumber, cells });
       reporter.addWarning('Ignored a total row', rowNumber);
     } else if (columns.every(({ index, header }) => cells[index] === header)) {
       reporter.addWarning('Ignored a repeated header', rowNumber);
@@ -108,5 +116,8 @@ export function selectDataRows(
   if (sheet.isDelimited) {
     rejectShiftedRows(rows, sheet.rows[headerIndex].length, reporter);
   }
-  return rows;
+  const grandTotalRow = totalRows.find(
+    ({ cells }) => totalRows.length === 1 || /grand/i.test(cells.join()),
+  );
+  return { dataRows: rows, grandTotalRow };
 }
