@@ -17,6 +17,8 @@ import {
 
 const BAR_HEIGHT = 14;
 const BAR_RADIUS = 5;
+/** A category too small to see on the shared scale is enlarged to this share of the width. */
+const MIN_BAR_SHARE = 0.05;
 
 /** All bars share one money scale, so the longest empty track is the largest gap. */
 export function CategoryChart({
@@ -61,8 +63,12 @@ function CategoryBar({
   const { category, targetValue, achievedValue } = values;
   const percent = calculateAchievementPercent(values);
   const tone = getAchievementTone(percent);
+  const fullWidthValue = Math.min(
+    scaleMaxValue,
+    Math.max(targetValue, achievedValue, 1) / MIN_BAR_SHARE,
+  );
   const toLength = (value: number): string =>
-    `${((Math.max(value, 0) / scaleMaxValue) * 100).toFixed(2)}%`;
+    `${((Math.max(value, 0) / fullWidthValue) * 100).toFixed(2)}%`;
   const label =
     percent === null
       ? targetText.distributor.categoryWithoutTarget(

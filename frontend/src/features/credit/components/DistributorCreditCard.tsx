@@ -34,27 +34,32 @@ export const DistributorCreditCard = memo(function DistributorCreditCard({
     <View testID="distributor-credit">
       <RowGroup>
         <View style={styles.summary}>
-          <View style={styles.header}>
-            <View style={styles.name}>
-              <AppText role="heading" variant="bodyStrong">
+          <View>
+            <View style={styles.header}>
+              <AppText
+                role="heading"
+                variant="bodyStrong"
+                numberOfLines={2}
+                style={styles.name}
+              >
                 {distributor.name}
               </AppText>
-              <AppText variant="caption" color="secondary">
-                {joinCaption(
-                  distributor.type,
-                  distributor.code,
-                  creditAsOf &&
-                    creditText.asOf(formatDateTime(creditAsOf, today)),
-                )}
-              </AppText>
+              {isOverLimit(distributor) && (
+                <Pill
+                  label={creditText.overLimit}
+                  tone="danger"
+                  icon="alert-circle"
+                />
+              )}
             </View>
-            {isOverLimit(distributor) && (
-              <Pill
-                label={creditText.overLimit}
-                tone="danger"
-                icon="alert-circle"
-              />
-            )}
+            <AppText variant="caption" color="secondary">
+              {joinCaption(
+                distributor.type,
+                distributor.code,
+                creditAsOf &&
+                  creditText.asOf(formatDateTime(creditAsOf, today)),
+              )}
+            </AppText>
           </View>
           {creditAsOf === null ? (
             <AppText color="secondary">{creditText.noFigures}</AppText>
@@ -86,7 +91,7 @@ export const DistributorCreditCard = memo(function DistributorCreditCard({
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm, padding: spacing.lg },
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  name: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flex: 1, minWidth: 0 },
   noOrders: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -1,8 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../../components/Avatar';
 import { FigureRow } from '../../../components/FigureRow';
-import { ListRowContent } from '../../../components/ListRow';
+import { PersonRowContent } from '../../../components/PersonRowContent';
 import { useListRowStyles } from '../../../components/ListRow.styles';
 import { Touchable } from '../../../components/Touchable';
 import { useMoney } from '../../../domain/money/useMoney';
@@ -38,11 +37,10 @@ export const SupervisorKpiRow = memo(function SupervisorKpiRow({
       pressedStyle={rowStyles.pressed}
     >
       <View style={rowStyles.row}>
-        <ListRowContent
-          leading={<Avatar name={supervisor.name} />}
-          title={supervisor.name}
-          subtitle={target.caption}
-          trailing={<AchievementPill percent={target.percent} />}
+        <PersonRowContent
+          name={supervisor.name}
+          caption={target.caption}
+          pill={<AchievementPill percent={target.percent} />}
           hasChevron
         />
       </View>

@@ -1,10 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
-import { ListRowContent } from '../../../components/ListRow';
+import { PersonRowContent } from '../../../components/PersonRowContent';
 import { PhotoStrip } from '../../../components/PhotoStrip';
 import { Pill } from '../../../components/Pill';
 import { getInsightAppearance } from '../../../domain/insights/insightAppearance';
@@ -32,14 +31,13 @@ export const FeedInsightCard = memo(function FeedInsightCard({
   return (
     <Card testID="feed-insight">
       <View style={styles.header}>
-        <ListRowContent
-          leading={<Avatar name={userName} />}
-          title={userName}
-          subtitle={joinCaption(
+        <PersonRowContent
+          name={userName}
+          caption={joinCaption(
             formatDateTime(insight.createdAt, receivedDate),
             insight.retailerName,
           )}
-          trailing={<Pill label={shortLabel} tone={tone} icon={icon} />}
+          pill={<Pill label={shortLabel} tone={tone} icon={icon} />}
         />
       </View>
       <AppText>{insight.text}</AppText>

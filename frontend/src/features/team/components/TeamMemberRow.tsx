@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Avatar } from '../../../components/Avatar';
-import { Icon } from '../../../components/Icon';
 import { useListRowStyles } from '../../../components/ListRow.styles';
+import { PersonRowContent } from '../../../components/PersonRowContent';
 import { Touchable } from '../../../components/Touchable';
 import { useToday } from '../../../domain/clock/useToday';
 import { AchievementPill } from '../../../domain/targets/components/AchievementPill';
@@ -17,7 +15,6 @@ import { openTeamMember } from '../lib/openTeamMember';
 import { describeLastOnline } from '../lib/recordCaptions';
 import type { MemberDay } from '../lib/teamDay';
 
-/** Unlike in ListRow, the caption runs under the pill, so that it fits one line on a small phone. */
 export function TeamMemberRow({ member }: { member: MemberDay }): ReactElement {
   const rowStyles = useListRowStyles();
   const today = useToday();
@@ -28,21 +25,10 @@ export function TeamMemberRow({ member }: { member: MemberDay }): ReactElement {
       style={rowStyles.row}
       pressedStyle={rowStyles.pressed}
     >
-      <Avatar name={member.name} />
-      <View style={rowStyles.text}>
-        <View style={styles.titleLine}>
-          <AppText
-            variant="bodyStrong"
-            numberOfLines={2}
-            style={rowStyles.text}
-          >
-            {member.name}
-          </AppText>
-          <AchievementPill percent={member.targetPercent} />
-          <Icon name="chevron-forward-outline" size={18} color="secondary" />
-        </View>
-        <AppText variant="caption" color="secondary">
-          {member.dayStatus === null ? (
+      <PersonRowContent
+        name={member.name}
+        caption={
+          member.dayStatus === null ? (
             <>
               <AppText variant="captionStrong" color="warning">
                 {attendanceText.notMarked}
@@ -51,9 +37,11 @@ export function TeamMemberRow({ member }: { member: MemberDay }): ReactElement {
             </>
           ) : (
             describeMarkedDay(member, member.dayStatus)
-          )}
-        </AppText>
-      </View>
+          )
+        }
+        pill={<AchievementPill percent={member.targetPercent} />}
+        hasChevron
+      />
     </Touchable>
   );
 }
@@ -74,12 +62,3 @@ function describeMarkedDay(
       : teamText.home.visitProgress(doneVisitCount, visitCount),
   );
 }
-
-const styles = StyleSheet.create({
-  titleLine: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    marginTop: -spacing.xxs,
-  },
-});
