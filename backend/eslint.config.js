@@ -15,6 +15,7 @@ export default defineConfig(
       },
     },
     rules: {
+      curly: 'error',
       eqeqeq: 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
     },

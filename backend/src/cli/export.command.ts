@@ -24,10 +24,12 @@ function validateOptions(
   type: ExportType,
   { from, to, pending }: ExportOptions,
 ): void {
-  if (from && to && from > to)
+  if (from && to && from > to) {
     throw new Error(`--from ${from} is after --to ${to}`);
-  if (pending && type !== 'stores')
+  }
+  if (pending && type !== 'stores') {
     throw new Error(`--pending applies to stores, not to ${type}`);
+  }
 }
 
 export function addExportCommand(program: Command, cli: CliProcess): void {

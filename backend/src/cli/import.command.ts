@@ -47,8 +47,9 @@ function createProgressPrinter({
     if (
       rowCount <= PROGRESS_INTERVAL_ROW_COUNT ||
       writtenRowCount < nextRowCount
-    )
+    ) {
       return;
+    }
     nextRowCount += PROGRESS_INTERVAL_ROW_COUNT;
     stderr.write(
       writtenRowCount === 0
@@ -74,11 +75,14 @@ async function importFile(
       }),
     );
     cli.stderr.write(formatRowErrors(report.rowErrors));
-    for (const warning of report.warnings) cli.stdout.write(`${warning}\n`);
+    for (const warning of report.warnings) {
+      cli.stdout.write(`${warning}\n`);
+    }
     cli.stdout.write(formatSummary(type, report));
   } catch (error) {
-    if (error instanceof InvalidRowsException)
+    if (error instanceof InvalidRowsException) {
       cli.stderr.write(formatRowErrors(error.rowErrors));
+    }
     throw error;
   }
 }

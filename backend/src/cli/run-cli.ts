@@ -9,8 +9,9 @@ import { addSetPasswordCommand } from './set-password.command.js';
 
 function describeError(error: unknown): string {
   // A refused connection to a host with several addresses has no message of its own.
-  if (error instanceof AggregateError)
+  if (error instanceof AggregateError) {
     return error.errors.map(describeError).join('; ');
+  }
   return error instanceof Error ? error.message : String(error);
 }
 
@@ -35,7 +36,9 @@ export async function runCli(args: string[], cli: CliProcess): Promise<number> {
     return 0;
   } catch (error) {
     // Commander has already printed its usage error or help.
-    if (error instanceof CommanderError) return error.exitCode;
+    if (error instanceof CommanderError) {
+      return error.exitCode;
+    }
     cli.stderr.write(`error: ${describeError(error)}\n`);
     return 1;
   }

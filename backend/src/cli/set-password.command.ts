@@ -6,10 +6,14 @@ import { runWithService } from './run-with-service.js';
 
 /** Reads one line. With no output stream, a terminal does not echo it. */
 async function readPassword({ stdin, stderr }: CliProcess): Promise<string> {
-  if (stdin.isTTY) stderr.write('Type the new password and press Enter.\n');
+  if (stdin.isTTY) {
+    stderr.write('Type the new password and press Enter.\n');
+  }
   const lines = createInterface({ input: stdin, terminal: stdin.isTTY });
   try {
-    for await (const line of lines) return line;
+    for await (const line of lines) {
+      return line;
+    }
     return '';
   } finally {
     lines.close();

@@ -44,7 +44,9 @@ async function* readBatches(
     const records = await manager.query<
       Record<string, SpreadsheetRow[number]>[]
     >(`FETCH ${BATCH_SIZE} FROM export_rows`);
-    if (records.length === 0) return;
+    if (records.length === 0) {
+      return;
+    }
     onBatch(records.length);
     yield records.map((record) => headers.map((header) => record[header]));
   }
@@ -76,9 +78,12 @@ export class ExportsService {
     try {
       await this.dataSource.transaction(async (manager) => {
         const query = this.createQuery(manager, type, options);
-        if (type === 'stores' && !this.config.dmsBaseUrl)
+        if (type === 'stores' && !this.config.dmsBaseUrl) {
           await this.handOverStores(manager, query);
-        for (const { header, sql } of columns) query.addSelect(sql, header);
+        }
+        for (const { header, sql } of columns) {
+          query.addSelect(sql, header);
+        }
 
         const headers = columns.map(({ header }) => header);
         const batches = readBatches(
@@ -110,11 +115,18 @@ export class ExportsService {
       .innerJoin(User, 'supervisor', 'supervisor.id = record.userId')
       .setParameter('timeZone', this.config.company.timeZone);
 
-    if (from) query.andWhere(`${periodSql} >= :from`, { from: toPeriod(from) });
-    if (to) query.andWhere(`${periodSql} <= :to`, { to: toPeriod(to) });
-    if (pending) query.andWhere({ state: StoreState.Pending });
-    for (const sql of [periodSql, 'supervisor.email', ...orderBy])
+    if (from) {
+      query.andWhere(`${periodSql} >= :from`, { from: toPeriod(from) });
+    }
+    if (to) {
+      query.andWhere(`${periodSql} <= :to`, { to: toPeriod(to) });
+    }
+    if (pending) {
+      query.andWhere({ state: StoreState.Pending });
+    }
+    for (const sql of [periodSql, 'supervisor.email', ...orderBy]) {
       query.addOrderBy(sql);
+    }
     return query;
   }
 

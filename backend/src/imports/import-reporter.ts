@@ -8,7 +8,9 @@ const MAX_LISTED_ROW_COUNT = 5;
 function describeRows(rowNumbers: number[]): string {
   const listedRows = rowNumbers.slice(0, MAX_LISTED_ROW_COUNT).join(', ');
   const otherCount = rowNumbers.length - MAX_LISTED_ROW_COUNT;
-  if (otherCount > 0) return `rows ${listedRows} and ${otherCount} more`;
+  if (otherCount > 0) {
+    return `rows ${listedRows} and ${otherCount} more`;
+  }
   return `${rowNumbers.length === 1 ? 'row' : 'rows'} ${listedRows}`;
 }
 

@@ -35,13 +35,16 @@ function getSource(
   file: Express.Multer.File | undefined,
   rows: unknown,
 ): ImportSource {
-  if (file) return file.buffer;
+  if (file) {
+    return file.buffer;
+  }
   if (
     Array.isArray(rows) &&
     rows.length > 0 &&
     rows.every(isObject<Record<string, unknown>>)
-  )
+  ) {
     return rows;
+  }
   throw new ValidationException([
     {
       field: 'rows',

@@ -94,11 +94,14 @@ export class ImportsService {
         `SELECT pg_advisory_xact_lock(hashtext('imports'))`,
       );
       const result = await work(queryRunner.manager);
-      if (shouldCommit) await queryRunner.commitTransaction();
+      if (shouldCommit) {
+        await queryRunner.commitTransaction();
+      }
       return result;
     } finally {
-      if (queryRunner.isTransactionActive && !queryRunner.isReleased)
+      if (queryRunner.isTransactionActive && !queryRunner.isReleased) {
         await queryRunner.rollbackTransaction();
+      }
       await queryRunner.release();
     }
   }
@@ -128,7 +131,9 @@ export class ImportsService {
         reporter.rejectRow(row, columnName, cause),
       countRows: (outcome, rowCount) => {
         reporter.countRows(outcome, rowCount);
-        if (outcome === 'cleared') return;
+        if (outcome === 'cleared') {
+          return;
+        }
         writtenRowCount += rowCount;
         options.onProgress?.(writtenRowCount, body.dataRows.length);
       },
@@ -148,16 +153,18 @@ export class ImportsService {
     const canSkipRows =
       options.skipInvalidRows && !(options.snapshot && validRows.length === 0);
     const assertNoErrors = (): void => {
-      if (reporter.invalidRowCount > 0 && !canSkipRows)
+      if (reporter.invalidRowCount > 0 && !canSkipRows) {
         throw new InvalidRowsException(reporter.getErrors());
+      }
     };
 
     assertNoErrors();
     await definition.writeRows(validRows, context);
     // A store result can turn out to conflict only once its store is locked.
     assertNoErrors();
-    if (options.snapshot)
+    if (options.snapshot) {
       await definition.clearAbsentRecords?.([...rowsByKey.keys()], context);
+    }
     return reporter.createReport(options.dryRun ?? false);
   }
 }

@@ -24,7 +24,9 @@ export function parseAsOf(
   timeZone: string,
   now: Date,
 ): Date {
-  if (!text) return now;
+  if (!text) {
+    return now;
+  }
   try {
     if (
       parseInstant(text, timeZone, '00:00:00') >
@@ -36,7 +38,9 @@ export function parseAsOf(
       Math.min(parseInstant(text, timeZone, '23:59:59'), now.getTime()),
     );
   } catch (error) {
-    if (!(error instanceof InvalidCellError)) throw error;
+    if (!(error instanceof InvalidCellError)) {
+      throw error;
+    }
     throw new ValidationException([
       { field: 'asOf', message: `asOf "${text}" ${error.message}` },
     ]);

@@ -51,7 +51,9 @@ async function* generateCsv({
   batches,
 }: Spreadsheet): AsyncGenerator<string> {
   yield BYTE_ORDER_MARK + formatCsvRows([columns.map(({ header }) => header)]);
-  for await (const rows of batches) yield formatCsvRows(rows);
+  for await (const rows of batches) {
+    yield formatCsvRows(rows);
+  }
 }
 
 /** ExcelJS writes a Date's UTC fields as the cell's wall-clock time. */
@@ -59,7 +61,9 @@ function toCellValue(
   value: SpreadsheetRow[number],
   { type }: SpreadsheetColumn,
 ): CellValue {
-  if (!type || typeof value !== 'string') return value;
+  if (!type || typeof value !== 'string') {
+    return value;
+  }
   return new Date(type === 'date' ? value : `${value.replace(' ', 'T')}Z`);
 }
 

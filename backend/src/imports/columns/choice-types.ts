@@ -19,7 +19,9 @@ export function createChoiceType<Value extends string | boolean>(
   return {
     createParser: () => (cell) => {
       const value = valuesByText.get(normalizeChoice(String(cell)));
-      if (value === undefined) throw new InvalidCellError(cause);
+      if (value === undefined) {
+        throw new InvalidCellError(cause);
+      }
       return value;
     },
   };
@@ -38,7 +40,9 @@ export const retailerClassType: ColumnType<RetailerClass> = {
     ({ addWarning }) =>
     (cell) => {
       const match = GRADE.exec(String(cell));
-      if (!match) throw new InvalidCellError('must be a grade from A to E');
+      if (!match) {
+        throw new InvalidCellError('must be a grade from A to E');
+      }
       const letter = match[1].toUpperCase();
       const retailerClass =
         letter === 'A' || letter === 'B'

@@ -91,7 +91,9 @@ function createDateParser(cells: Cell[]): (text: string) => string {
 
 function parseMonth(text: string): string {
   const month = parseFormats(text, MONTH_FORMATS);
-  if (month) return month.toFormat('yyyy-MM');
+  if (month) {
+    return month.toFormat('yyyy-MM');
+  }
 
   const date = parseFormats(text, DATE_FORMATS);
   if (!date) {
@@ -113,7 +115,9 @@ function parseHour(hourText: string, meridiem: string | undefined): number {
   if (hour > (meridiem ? 12 : 23)) {
     throw new InvalidCellError('has an impossible time of day');
   }
-  if (!meridiem) return hour;
+  if (!meridiem) {
+    return hour;
+  }
   return (hour % 12) + (meridiem.toUpperCase() === 'PM' ? 12 : 0);
 }
 
@@ -132,7 +136,9 @@ export function createTimestampParser(
     const text = String(cell);
     const date = parseDate(text.replace(TIME_SUFFIX, ''));
     const time = TIME_SUFFIX.exec(text)?.groups;
-    if (!time) return `${date} ${defaultTime} ${timeZone}`;
+    if (!time) {
+      return `${date} ${defaultTime} ${timeZone}`;
+    }
 
     const { minute, second = '00', offset } = time;
     const hour = String(parseHour(time.hour, time.meridiem)).padStart(2, '0');

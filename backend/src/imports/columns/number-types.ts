@@ -18,7 +18,9 @@ const DECIMAL_COMMA_NUMBER = /^(\d+|[1-9]\d{0,2}(?:[. ']\d{3})+)(?:,(\d+))?$/;
 
 function matchNumber(text: string, pattern: RegExp): number | undefined {
   const match = pattern.exec(text);
-  if (!match || text === '') return undefined;
+  if (!match || text === '') {
+    return undefined;
+  }
   const [, integerPart, fractionPart = '0'] = match;
   return Number(`${integerPart.replace(/\D/g, '')}.${fractionPart}`);
 }
@@ -35,8 +37,12 @@ function isUsedForDecimals(separator: string, cells: Cell[]): boolean {
 function findGroupSeparator({ locale, cells }: ColumnContext): string | null {
   const hasDecimalPoints = isUsedForDecimals('.', cells);
   const hasDecimalCommas = isUsedForDecimals(',', cells);
-  if (hasDecimalPoints && hasDecimalCommas) return null;
-  if (hasDecimalPoints) return ',';
+  if (hasDecimalPoints && hasDecimalCommas) {
+    return null;
+  }
+  if (hasDecimalPoints) {
+    return ',';
+  }
   return hasDecimalCommas || (1.5).toLocaleString(locale).includes(',')
     ? '.'
     : ',';
@@ -46,7 +52,9 @@ function parseUnsigned(text: string, groupSeparator: string | null): number {
   const exponentMatch = EXPONENT.exec(text);
   if (exponentMatch) {
     const [, fractionPart = '', exponent] = exponentMatch;
-    if (fractionPart.length >= Number(exponent)) return Number(text);
+    if (fractionPart.length >= Number(exponent)) {
+      return Number(text);
+    }
     throw new InvalidCellError(
       'has lost digits to scientific notation; format the column as a number',
     );
@@ -55,8 +63,12 @@ function parseUnsigned(text: string, groupSeparator: string | null): number {
   const pointValue = matchNumber(text, DECIMAL_POINT_NUMBER);
   const commaValue = matchNumber(text, DECIMAL_COMMA_NUMBER);
   const value = pointValue ?? commaValue;
-  if (value === undefined) throw new InvalidCellError('is not a number');
-  if (commaValue === undefined || commaValue === value) return value;
+  if (value === undefined) {
+    throw new InvalidCellError('is not a number');
+  }
+  if (commaValue === undefined || commaValue === value) {
+    return value;
+  }
 
   if (groupSeparator && text.includes(groupSeparator)) {
     return Math.max(value, commaValue);
@@ -69,9 +81,13 @@ function parseUnsigned(text: string, groupSeparator: string | null): number {
 function createNumberParser(context: ColumnContext): CellParser<number> {
   const groupSeparator = findGroupSeparator(context);
   return (cell) => {
-    if (typeof cell === 'number') return cell;
+    if (typeof cell === 'number') {
+      return cell;
+    }
     const text = cell.normalize('NFKC').replace(CURRENCY, '').trim();
-    if (ACCOUNTING_ZERO.test(text)) return 0;
+    if (ACCOUNTING_ZERO.test(text)) {
+      return 0;
+    }
     const magnitude = NEGATIVE.exec(text)?.slice(1).find(Boolean);
     return magnitude === undefined
       ? parseUnsigned(text, groupSeparator)
@@ -125,7 +141,9 @@ export const amountType: ColumnType<number> = {
     const parseAmount = createAmountParser(context);
     return (cell) => {
       const value = parseAmount(cell);
-      if (value < 0) throw new InvalidCellError('must not be negative');
+      if (value < 0) {
+        throw new InvalidCellError('must not be negative');
+      }
       return value;
     };
   },
@@ -139,7 +157,9 @@ export const balanceType: ColumnType<number> = {
     const hasDebits = context.cells.some((cell) => /dr/i.test(String(cell)));
     return (cell) => {
       const { value, hasCreditSuffix } = parseLedgerAmount(cell);
-      if (!hasCreditSuffix || value === 0) return value;
+      if (!hasCreditSuffix || value === 0) {
+        return value;
+      }
       if (!hasDebits && value < 100) {
         throw new InvalidCellError(
           'is ambiguous: Cr can mean credit or crore; write the full signed amount',
@@ -177,14 +197,18 @@ function createCoordinateType(
   );
   const parseDegrees = (text: string): number => {
     const match = pattern.exec(text.normalize('NFKC'));
-    if (!match) return NaN;
+    if (!match) {
+      return NaN;
+    }
     const degrees = Number(match[1].replace(',', '.'));
     return match[2] ? -Math.abs(degrees) : degrees;
   };
   return {
     createParser: () => (cell) => {
       const degrees = typeof cell === 'number' ? cell : parseDegrees(cell);
-      if (Math.abs(degrees) <= maxDegrees) return degrees;
+      if (Math.abs(degrees) <= maxDegrees) {
+        return degrees;
+      }
       throw new InvalidCellError(
         `must be decimal degrees from -${maxDegrees} to ${maxDegrees}`,
       );

@@ -60,7 +60,9 @@ export const codeType: ColumnType<string> = {
 export const emailType: ColumnType<string> = {
   createParser: () => (cell) => {
     const email = normalizeEmail(String(cell));
-    if (!isEmail(email)) throw new InvalidCellError('is not an email address');
+    if (!isEmail(email)) {
+      throw new InvalidCellError('is not an email address');
+    }
     return email;
   },
 };
@@ -88,7 +90,9 @@ export function createReferenceType(
       const idsByKey = await findIds(type, keys);
       return (cell) => {
         const id = idsByKey.get(toKey(cell));
-        if (!id) throw new InvalidCellError(UNKNOWN_REFERENCE_CAUSES[type]);
+        if (!id) {
+          throw new InvalidCellError(UNKNOWN_REFERENCE_CAUSES[type]);
+        }
         return { id };
       };
     },

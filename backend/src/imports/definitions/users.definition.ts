@@ -110,7 +110,9 @@ async function validateUsers(
     }
 
     const storedUser = storedUsers.get(row.email);
-    if (!storedUser || storedUser.role === row.role) continue;
+    if (!storedUser || storedUser.role === row.role) {
+      continue;
+    }
     if (
       keepsReports(storedUser.id) ||
       (await hasTerritory(manager, storedUser.id))

@@ -30,8 +30,11 @@ function groupByProperties(
       .filter((name) => record[name] !== undefined)
       .join();
     const group = groups.get(names);
-    if (group) group.push(record);
-    else groups.set(names, [record]);
+    if (group) {
+      group.push(record);
+    } else {
+      groups.set(names, [record]);
+    }
   }
   return groups;
 }
@@ -58,8 +61,9 @@ export async function upsertRecords<Entity>(
       );
       for (const outcomeGroup of outcomeGroups) {
         context.countRows(outcomeGroup.outcome, outcomeGroup.rowCount);
-        if (writtenOutcomes.includes(outcomeGroup.outcome))
+        if (writtenOutcomes.includes(outcomeGroup.outcome)) {
           writtenGroups.push(outcomeGroup);
+        }
       }
     }
   }

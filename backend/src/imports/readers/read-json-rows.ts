@@ -4,8 +4,12 @@ import { type Cell, cleanText, type Sheet } from './sheet.js';
 const MAX_PROPERTY_COUNT = 200;
 
 function readValue(value: unknown): Cell {
-  if (value === undefined || typeof value === 'number') return value;
-  if (value === null) return '';
+  if (value === undefined || typeof value === 'number') {
+    return value;
+  }
+  if (value === null) {
+    return '';
+  }
   if (typeof value === 'string' || typeof value === 'boolean') {
     return cleanText(String(value));
   }
@@ -17,7 +21,9 @@ function readValue(value: unknown): Cell {
 export function readJsonRows(objects: Record<string, unknown>[]): Sheet {
   const propertyNames = new Set<string>();
   for (const object of objects) {
-    for (const name of Object.keys(object)) propertyNames.add(name);
+    for (const name of Object.keys(object)) {
+      propertyNames.add(name);
+    }
   }
   if (propertyNames.size > MAX_PROPERTY_COUNT) {
     throw new InvalidFileException(

@@ -22,7 +22,9 @@ export async function readSheets(
   source: ImportSource,
   scoreHeader: HeaderScorer,
 ): Promise<Sheet[]> {
-  if (Array.isArray(source)) return [readJsonRows(source)];
+  if (Array.isArray(source)) {
+    return [readJsonRows(source)];
+  }
   const isWorkbook = source.subarray(0, 4).equals(ZIP_SIGNATURE);
   return isWorkbook ? readXlsx(source) : [readCsv(source, scoreHeader)];
 }

@@ -21,7 +21,9 @@ async function exceedsUncompressedLimit(content: Buffer): Promise<boolean> {
   let byteCount = 0;
   for await (const entry of archive.eachEntry()) {
     byteCount += entry.uncompressedSize;
-    if (byteCount > MAX_UNCOMPRESSED_BYTES) return true;
+    if (byteCount > MAX_UNCOMPRESSED_BYTES) {
+      return true;
+    }
     const stream = await archive.openReadStreamPromise(entry);
     await finished(stream.resume());
   }
@@ -67,18 +69,32 @@ function readNumber(value: number, numberFormat: string): Cell {
 
 /** A date cell has no time zone; ExcelJS returns its wall-clock time as UTC. */
 function readDate(value: Date): Cell {
-  if (Number.isNaN(value.getTime())) return '#VALUE!';
+  if (Number.isNaN(value.getTime())) {
+    return '#VALUE!';
+  }
   const nearestSecond = new Date(Math.round(value.getTime() / 1000) * 1000);
   return nearestSecond.toISOString().replace(/(T00:00:00)?\.000Z$/, '');
 }
 
 function readValue(value: CellValue, numberFormat = ''): Cell {
-  if (value === null || value === undefined) return '';
-  if (typeof value === 'number') return readNumber(value, numberFormat);
-  if (typeof value !== 'object') return readText(String(value), numberFormat);
-  if (value instanceof Date) return readDate(value);
-  if ('error' in value) return value.error;
-  if ('hyperlink' in value) return readValue(value.text);
+  if (value === null || value === undefined) {
+    return '';
+  }
+  if (typeof value === 'number') {
+    return readNumber(value, numberFormat);
+  }
+  if (typeof value !== 'object') {
+    return readText(String(value), numberFormat);
+  }
+  if (value instanceof Date) {
+    return readDate(value);
+  }
+  if ('error' in value) {
+    return value.error;
+  }
+  if ('hyperlink' in value) {
+    return readValue(value.text);
+  }
   if ('richText' in value) {
     return cleanText(value.richText.map((run) => run.text).join(''));
   }
@@ -91,7 +107,9 @@ function readWorksheet(worksheet: Worksheet): Sheet {
   worksheet.eachRow((row, rowNumber) => {
     const cells = rows[rowNumber - 1];
     row.eachCell((cell, columnNumber) => {
-      while (cells.length < columnNumber - 1) cells.push('');
+      while (cells.length < columnNumber - 1) {
+        cells.push('');
+      }
       // `cell.value` omits a formula's result when that is 0.
       cells.push(readValue(cell.result ?? cell.value, cell.numFmt));
     });

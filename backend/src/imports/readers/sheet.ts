@@ -19,7 +19,9 @@ const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\ufeff]/g;
 
 /** Composes accents, removes invisible characters and collapses white space. */
 export function cleanText(text: string): string {
-  if (!UNCLEAN_TEXT.test(text)) return text;
+  if (!UNCLEAN_TEXT.test(text)) {
+    return text;
+  }
   return text
     .normalize('NFC')
     .replace(INVISIBLE_CHARACTERS, '')

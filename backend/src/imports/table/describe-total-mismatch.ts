@@ -14,8 +14,9 @@ export function describeTotalMismatch(
   if (
     isEmptyCell(totalCell) ||
     !values.every((value) => typeof value === 'number')
-  )
+  ) {
     return null;
+  }
 
   const sum = values.reduce((subtotal, value) => subtotal + value, 0);
   // The file may show each value rounded to a whole unit.
@@ -25,7 +26,9 @@ export function describeTotalMismatch(
       ? `adds up to ${sum.toFixed(2)}, but its total is ${totalCell}; check for missing rows or lost Dr/Cr signs`
       : null;
   } catch (error) {
-    if (error instanceof InvalidCellError) return null;
+    if (error instanceof InvalidCellError) {
+      return null;
+    }
     throw error;
   }
 }

@@ -62,7 +62,9 @@ function getHeaders({ sheet, headerIndex }: Table): Cell[] {
 
 function explainMissingHeader(candidates: Table[], columns: Columns): string {
   const closest = candidates.at(0);
-  if (!closest) return 'The file is empty';
+  if (!closest) {
+    return 'The file is empty';
+  }
   const missingNames = findMissingColumns(closest, columns).join(', ');
   const headers = quoteAll(getHeaders(closest)).slice(0, 500);
   return `Required columns are missing: ${missingNames}. The closest header row has ${headers}`;

@@ -26,8 +26,9 @@ function parseCell(
     PLACEHOLDER.test(cell) &&
     !column.zeroPattern?.test(cell);
   if (isEmptyCell(cell) || isPlaceholder) {
-    if (column.whenEmpty === 'reject')
+    if (column.whenEmpty === 'reject') {
       throw new InvalidCellError('needs a value');
+    }
     return column.whenEmpty === 'clear' && cell !== undefined
       ? null
       : undefined;
@@ -73,7 +74,9 @@ export async function parseRows(
       try {
         row[name] = parseCell(cells[rowIndex], column, parse);
       } catch (error) {
-        if (!(error instanceof InvalidCellError)) throw error;
+        if (!(error instanceof InvalidCellError)) {
+          throw error;
+        }
         reporter.rejectRow(row, name, error.message);
       }
     });
@@ -84,11 +87,12 @@ export async function parseRows(
         grandTotalRow.cells[index],
         parse,
       );
-      if (mismatch)
+      if (mismatch) {
         reporter.addWarning(
           `The column "${header}" ${mismatch}`,
           grandTotalRow.rowNumber,
         );
+      }
     }
     // Lets the server answer other requests during a long import.
     await setImmediate();

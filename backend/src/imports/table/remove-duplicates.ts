@@ -16,11 +16,16 @@ export function groupRowsByKey(
     const keyParts = keyColumns.map((name) =>
       getComparableValue(columns[name], row[name]),
     );
-    if (keyParts.includes(undefined)) continue;
+    if (keyParts.includes(undefined)) {
+      continue;
+    }
     const key = keyParts.join('\n');
     const group = groups.get(key);
-    if (group) group.push(row);
-    else groups.set(key, [row]);
+    if (group) {
+      group.push(row);
+    } else {
+      groups.set(key, [row]);
+    }
   }
   return groups;
 }
@@ -33,7 +38,9 @@ function rejectConflicts(
   for (const [name, column] of Object.entries(columns)) {
     const values = rows.map((row) => getComparableValue(column, row[name]));
     const differingIndex = values.findIndex((value) => value !== values[0]);
-    if (differingIndex === -1) continue;
+    if (differingIndex === -1) {
+      continue;
+    }
 
     rows.forEach((row, index) => {
       const otherRow = rows[values[index] === values[0] ? differingIndex : 0];
@@ -59,8 +66,12 @@ export function removeDuplicates(
   const firstRows: Row<Columns>[] = [];
   for (const group of groups.values()) {
     const validRows = reporter.selectValidRows(group);
-    if (validRows.length > 1) rejectConflicts(validRows, definition, reporter);
-    if (validRows.length > 0) firstRows.push(validRows[0]);
+    if (validRows.length > 1) {
+      rejectConflicts(validRows, definition, reporter);
+    }
+    if (validRows.length > 0) {
+      firstRows.push(validRows[0]);
+    }
   }
   return reporter.selectValidRows(firstRows);
 }

@@ -91,11 +91,16 @@ export function selectDataRows(
   const rows: DataRow[] = [];
   const totalRows: DataRow[] = [];
   sheet.rows.forEach((cells, rowIndex) => {
-    if (cells.every(isEmptyCell)) return;
+    if (cells.every(isEmptyCell)) {
+      return;
+    }
     const rowNumber = rowIndex + sheet.firstRowNumber;
-    if (rowIndex < headerIndex || isEmptyCell(cells[keyIndexes[0]]))
+    if (rowIndex < headerIndex || isEmptyCell(cells[keyIndexes[0]])) {
       assertNoScaleNote(cells, rowNumber);
-    if (rowIndex <= headerIndex) return;
+    }
+    if (rowIndex <= headerIndex) {
+      return;
+    }
 
     if (isTotalRow(cells, keyIndexes)) {
       totalRows.push({ rowNumber, cells });
