@@ -65,7 +65,7 @@ export class SimulationServer {
     return this.apiServer.apiUrl;
   }
 
-  /** Each account is a supervisor with one route. All of them visit the same few retailers. */
+  /** Each account is a supervisor with one route of a few retailers. */
   async createAccounts(accountCount: number): Promise<Account[]> {
     const names = Array.from(
       { length: accountCount },
@@ -90,11 +90,13 @@ export class SimulationServer {
     );
     await this.importRows(
       'retailers',
-      RETAILER_CODES.map((code) => ({
-        code,
-        name: `Shop ${code}`,
-        routeCode: names[0],
-      })),
+      names.flatMap((name) =>
+        RETAILER_CODES.map((code) => ({
+          code: `${name}-${code}`,
+          name: `Shop ${code}`,
+          routeCode: name,
+        })),
+      ),
     );
     await this.pool.query(
       'UPDATE users SET password_hash = $1, must_change_password = false',
@@ -102,7 +104,7 @@ export class SimulationServer {
     );
     const { rows } = await this.pool.query<Account>(
       `SELECT users.id AS "userId", users.email, routes.id AS "routeId",
-              ARRAY(SELECT id::text FROM retailers ORDER BY code) AS "retailerIds"
+              ARRAY(SELECT id::text FROM retailers WHERE route_id = routes.id ORDER BY code) AS "retailerIds"
        FROM users JOIN routes ON routes.user_id = users.id`,
     );
     return rows;
