@@ -25,6 +25,8 @@ export function createDataSourceOptions(
     poolSize,
     connectTimeoutMS: CONNECT_TIMEOUT_MS,
     applicationName: 'beatbook',
+    // On large tables PostgreSQL's JIT compiles the KPI queries for ten times as long as they run.
+    extra: { onConnect: (client: pg.Client) => client.query('SET jit = off') },
     // Selects gen_random_uuid(), which is built into PostgreSQL 13 and later.
     uuidExtension: 'pgcrypto',
     installExtensions: false,
