@@ -1,5 +1,6 @@
 import { DateTime, FixedOffsetZone } from 'luxon';
 
+const MS_PER_MINUTE = 60_000;
 const MS_PER_DAY = 86_400_000;
 
 const BUSINESS_DATE_PATTERN =
@@ -46,8 +47,8 @@ export function getCaptureDate(captureTime: string): string {
 }
 
 export function getUtcOffsetMinutes(captureTime: string): number {
-  // `|| 0` turns the negative zero of "-00:00" into the zero that PostgreSQL returns.
-  return DateTime.fromISO(captureTime, { setZone: true }).offset || 0;
+  const wallClockMs = Date.parse(captureTime.replace(/[+-]\d\d:\d\d$/, 'Z'));
+  return (wallClockMs - Date.parse(captureTime)) / MS_PER_MINUTE;
 }
 
 /** Restores the phone's offset, so that a record sent back unchanged keeps its local date. */
@@ -55,7 +56,9 @@ export function formatCaptureTime(
   instant: Date,
   utcOffsetMinutes: number,
 ): string {
-  return DateTime.fromJSDate(instant, {
-    zone: FixedOffsetZone.instance(utcOffsetMinutes),
-  }).toFormat("yyyy-MM-dd'T'HH:mm:ss.SSSZZ");
+  const wallClock = new Date(
+    instant.getTime() + utcOffsetMinutes * MS_PER_MINUTE,
+  );
+  const zone = FixedOffsetZone.instance(utcOffsetMinutes);
+  return wallClock.toISOString().replace('Z', zone.formatOffset(0, 'short'));
 }

@@ -31,9 +31,9 @@ export class RetailersService {
       this.findLastStockLevels(userId),
     ]);
     return retailers.map((retailer) => ({
-      ...retailer,
       lastVisitedAt: visitTimes.get(retailer.id) ?? null,
       lastStockLevel: stockLevels.get(retailer.id) ?? null,
+      ...retailer,
     }));
   }
 

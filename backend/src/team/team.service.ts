@@ -96,9 +96,9 @@ export class TeamService {
       .orderBy({ 'visit.slot': 'ASC', 'visit.id': 'ASC' })
       .getRawMany<Visit & Pick<TeamVisitDto, 'partyLat' | 'partyLng'>>();
     return rows.map((row) => ({
-      ...toVisitDto(row),
       partyLat: row.partyLat,
       partyLng: row.partyLng,
+      ...toVisitDto(row),
     }));
   }
 

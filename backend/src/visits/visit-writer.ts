@@ -19,7 +19,6 @@ export const visitWriter = new RecordWriter<Visit, VisitContent>({
 export function toVisitContent(dto: SaveVisitDto): VisitContent {
   const { statusChangedAt } = dto;
   return {
-    ...toLocationFix(dto),
     partyType: dto.partyType,
     partyId: dto.partyId,
     date: dto.date,
@@ -35,5 +34,6 @@ export function toVisitContent(dto: SaveVisitDto): VisitContent {
     recurrence: dto.recurrence ?? Recurrence.None,
     seriesId: dto.seriesId ?? null,
     seriesStartDate: dto.seriesStartDate ?? null,
+    ...toLocationFix(dto),
   };
 }

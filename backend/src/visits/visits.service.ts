@@ -66,7 +66,7 @@ export class VisitsService {
     id: string,
     dto: SaveVisitDto,
   ): Promise<VisitDto> {
-    const [outcome] = await this.applyChanges(user, [{ ...dto, id }]);
+    const [outcome] = await this.applyChanges(user, [{ id, ...dto }]);
     if (outcome instanceof ApiException) {
       throw outcome;
     }

@@ -19,10 +19,10 @@ export class AttendanceDto extends RecordDto {
 export function toAttendanceDto(attendance: Attendance): AttendanceDto {
   const { markedAt, utcOffsetMinutes } = attendance;
   return {
-    ...toRecordDto(attendance),
     date: attendance.date,
     status: attendance.status,
     markedAt: markedAt && formatCaptureTime(markedAt, utcOffsetMinutes),
     locationMissing: attendance.locationMissing,
+    ...toRecordDto(attendance),
   };
 }

@@ -34,7 +34,6 @@ export class InsightPageDto {
 
 export function toInsightDto(insight: Insight): InsightDto {
   return {
-    ...toRecordDto(insight),
     type: insight.type,
     retailerId: insight.retailerId,
     retailerName: insight.retailerName,
@@ -44,5 +43,6 @@ export function toInsightDto(insight: Insight): InsightDto {
     photoUrls: insight.photoIds.map(getPhotoUrl),
     createdAt: formatCaptureTime(insight.createdAt, insight.utcOffsetMinutes),
     date: insight.date,
+    ...toRecordDto(insight),
   };
 }

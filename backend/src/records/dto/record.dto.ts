@@ -22,6 +22,10 @@ export class RecordDto {
   isMocked: boolean;
 }
 
+/**
+ * Spread the result last: in Node 20, adding properties after a leading
+ * spread is slower than reading the row and serialising it together.
+ */
 export function toRecordDto(record: CapturedRecord): RecordDto {
   return {
     id: record.id,

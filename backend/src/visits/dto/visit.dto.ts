@@ -43,7 +43,6 @@ export class VisitDto extends RecordDto {
 export function toVisitDto(visit: Visit): VisitDto {
   const { statusChangedAt, utcOffsetMinutes } = visit;
   return {
-    ...toRecordDto(visit),
     partyType: visit.partyType,
     partyId: visit.partyId,
     partyName: visit.partyName,
@@ -58,5 +57,6 @@ export function toVisitDto(visit: Visit): VisitDto {
     recurrence: visit.recurrence,
     seriesId: visit.seriesId,
     seriesStartDate: visit.seriesStartDate,
+    ...toRecordDto(visit),
   };
 }
