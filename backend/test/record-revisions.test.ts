@@ -5,6 +5,7 @@ import {
   buildVisit,
   createRetailerIds,
   postInsight,
+  postStore,
   putAttendance,
   putVisit,
 } from './support/record-requests.js';
@@ -63,22 +64,13 @@ const RECORD_FACTORIES: Record<
   }),
   store: async (user, id) => {
     const route = await createRoute(server, { userId: user.id });
-    const fields = {
-      id,
-      routeId: route.id,
-      lat: 13.0827,
-      lng: 80.2707,
-      createdAt: '2025-03-10T11:00:00+05:30',
-    };
     return {
       original: { name: 'Original name' },
       edited: { name: 'Edited name' },
       path: `/stores/${id}`,
       listPath: '/stores',
       save: (baseRevision, content) =>
-        user.http
-          .post('/stores')
-          .field({ ...fields, baseRevision, ...content }),
+        postStore(user, { id, routeId: route.id, baseRevision, ...content }),
     };
   },
 };

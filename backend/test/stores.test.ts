@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Test } from 'supertest';
 import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import type { StoreDto } from '../src/stores/dto/store.dto.js';
 import { captureLogs } from './support/logs.js';
@@ -9,7 +10,9 @@ import {
   createStoreClient,
   type StoreClient,
 } from './support/stores.js';
+import { createRetailer, createRoute } from './support/territory.js';
 import { useTestServer } from './support/test-server.js';
+import { createSupervisor } from './support/users.js';
 
 const server = useTestServer();
 let client: StoreClient;
@@ -87,11 +90,48 @@ describe('POST /stores', () => {
       body: { fieldErrors: [{ field }] },
     });
   });
+});
 
-  it("returns 422 for another user's route", async () => {
-    const otherClient = await createStoreClient(server);
+describe('a store without routeId and createdAt', () => {
+  function postMinimalStore(user = client.user): Test {
+    return user.http.post('/stores').field({
+      id: client.id,
+      baseRevision: 0,
+      name: 'Anand Traders',
+      lat: 13,
+      lng: 80,
+    });
+  }
 
-    const response = await client.postStore({ routeId: otherClient.routeId });
+  it('gets the route of the nearest retailer', async () => {
+    const nearRoute = await createRoute(server, { userId: client.user.id });
+    await createRetailer(server, {
+      routeId: client.routeId,
+      lat: 13.02,
+      lng: 80,
+    });
+    await createRetailer(server, { routeId: client.routeId });
+    await createRetailer(server, {
+      routeId: nearRoute.id,
+      lat: 13,
+      lng: 79.99,
+    });
+
+    const response = await postMinimalStore();
+
+    expect(response.body.routeId).toBe(nearRoute.id);
+  });
+
+  it('answers a replay with the first response', async () => {
+    const firstResponse = await postMinimalStore().expect(200);
+
+    const replayResponse = await postMinimalStore();
+
+    expect(replayResponse.body).toEqual(firstResponse.body);
+  });
+
+  it('returns 422 when the user has no route', async () => {
+    const response = await postMinimalStore(await createSupervisor(server));
 
     expect(response).toMatchObject({
       status: 422,

@@ -1,3 +1,4 @@
+import { FormerAssignment } from '../assignments/former-assignment.entity.js';
 import { TerritorySnapshot } from '../assignments/territory-snapshot.entity.js';
 import { Attendance } from '../attendance/attendance.entity.js';
 import { Session } from '../auth/session.entity.js';
@@ -21,6 +22,7 @@ export const ENTITIES = [
   Attendance,
   Distributor,
   EarlyTombstone,
+  FormerAssignment,
   Insight,
   Order,
   Photo,

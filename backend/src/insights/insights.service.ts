@@ -24,10 +24,11 @@ import { Insight } from './insight.entity.js';
 
 async function loadRetailerName(
   manager: EntityManager,
+  userId: string,
   retailerId: string,
 ): Promise<string> {
   const party = { partyType: PartyType.Retailer, partyId: retailerId };
-  const getPartyName = await loadPartyNames(manager, [party]);
+  const getPartyName = await loadPartyNames(manager, userId, [party]);
   return getPartyName(party);
 }
 
@@ -95,7 +96,7 @@ export class InsightsService {
         if (record.retailerId !== state.stored?.retailerId) {
           record.retailerName =
             record.retailerId &&
-            (await loadRetailerName(manager, record.retailerId));
+            (await loadRetailerName(manager, user.id, record.retailerId));
         }
         await photos.replacePhotos(storedPhotoIds, photoIds);
         await insightWriter.saveRecords(manager, [record]);

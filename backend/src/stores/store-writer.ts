@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { getUtcOffsetMinutes } from '../common/dates.js';
 import { toLocationFix } from '../records/dto/save-record.dto.js';
 import { RecordWriter } from '../records/record-writer.js';
@@ -28,10 +29,27 @@ export const storeWriter = new RecordWriter<Store, StoreContent>({
   toDto: toStoreDto,
 });
 
+/** An omitted createdAt keeps the stored time, so that a replay compares equal. */
+function resolveCaptureTime(
+  { createdAt }: SaveStoreDto,
+  stored: Store | null,
+): Pick<Store, 'createdAt' | 'utcOffsetMinutes'> {
+  if (createdAt) {
+    return {
+      createdAt: new Date(createdAt),
+      utcOffsetMinutes: getUtcOffsetMinutes(createdAt),
+    };
+  }
+  return {
+    createdAt: stored?.createdAt ?? new Date(),
+    utcOffsetMinutes: stored?.utcOffsetMinutes ?? 0,
+  };
+}
+
 export function toStoreContent(
   dto: SaveStoreDto,
-  photoId: string | null,
-  submissionId: string,
+  stored: Store | null,
+  { photoId, routeId }: Pick<Store, 'photoId' | 'routeId'>,
 ): StoreContent {
   return {
     ...toLocationFix(dto),
@@ -41,10 +59,9 @@ export function toStoreContent(
     ownerLabel: dto.ownerLabel ?? '',
     channel: dto.channel ?? '',
     address: dto.address ?? '',
-    routeId: dto.routeId,
-    createdAt: new Date(dto.createdAt),
-    utcOffsetMinutes: getUtcOffsetMinutes(dto.createdAt),
+    routeId,
     photoId,
-    submissionId,
+    submissionId: stored?.submissionId ?? randomUUID(),
+    ...resolveCaptureTime(dto, stored),
   };
 }

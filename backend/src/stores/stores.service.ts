@@ -7,10 +7,10 @@ import { ErrorCode } from '../common/errors/error-code.js';
 import { PhotosService } from '../photos/photos.service.js';
 import type { TombstoneDto } from '../records/dto/tombstone.dto.js';
 import { hasContent } from '../records/record-state.js';
-import { Route } from '../routes/route.entity.js';
 import type { SaveStoreDto } from './dto/save-store.dto.js';
 import { type StoreDto, toStoreDto } from './dto/store.dto.js';
 import { cancelForwarding, scheduleForwarding } from './forwarding-queue.js';
+import { assertRouteEverAssigned, findNearestRouteId } from './store-routes.js';
 import { assertStoreEditable, isStoreEditable } from './store-rules.js';
 import {
   NEW_SUBMISSION_VALUES,
@@ -33,18 +33,6 @@ function lockStore(
     where: { id, userId },
     lock: { mode: 'pessimistic_write' },
   });
-}
-
-async function assertRouteAssigned(
-  manager: EntityManager,
-  { routeId, userId }: Store,
-): Promise<void> {
-  if (!(await manager.existsBy(Route, { id: routeId, userId }))) {
-    throw new ApiException(
-      ErrorCode.RouteNotFound,
-      `Route ${routeId} is not assigned to the user`,
-    );
-  }
 }
 
 @Injectable()
@@ -84,11 +72,11 @@ export class StoresService {
         const { stored } = state;
         const uploadIds = await photos.resolveUploadIds(getPhotoIds(stored));
         const photoId = uploadIds.at(0) ?? dto.keptPhotoIds?.at(0) ?? null;
-        const content = toStoreContent(
-          dto,
-          photoId,
-          stored?.submissionId ?? randomUUID(),
-        );
+        const routeId =
+          dto.routeId ??
+          stored?.routeId ??
+          (await findNearestRouteId(manager, userId, dto));
+        const content = toStoreContent(dto, stored, { photoId, routeId });
 
         // Checked before the revision, so that a late edit gets its reason instead of a conflict to merge.
         if (stored && !hasContent(stored, content)) {
@@ -102,7 +90,7 @@ export class StoresService {
           return stored;
         }
 
-        await assertRouteAssigned(manager, record);
+        await assertRouteEverAssigned(manager, record);
         if (record.state === StoreState.Rejected) {
           Object.assign(record, NEW_SUBMISSION_VALUES, {
             submissionId: randomUUID(),

@@ -99,6 +99,7 @@ export async function applyVisitChanges(
   );
   const getPartyName = await loadPartyNames(
     manager,
+    user.id,
     changes.filter((change, index) =>
       needsPartyName(change, states[index].stored),
     ),

@@ -1,11 +1,8 @@
-import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { rm, writeFile } from 'node:fs/promises';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import supertest, { type Agent } from 'supertest';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
+import { startFakeDmsServer } from '../../../dev/fakes/dmsServer.js';
 import { DatabaseProxy } from '../support/database-proxy.js';
 import {
   createEnvironment,
@@ -13,7 +10,11 @@ import {
   type Environment,
 } from '../support/environment.js';
 import { createJpeg } from '../support/photos.js';
-import { postInsight, putAttendance } from '../support/record-requests.js';
+import {
+  postInsight,
+  postStore,
+  putAttendance,
+} from '../support/record-requests.js';
 import { lockUsers } from '../support/user-lock.js';
 import { installRelease, runAdminCommand, ServerProcess } from './release.js';
 
@@ -61,16 +62,6 @@ async function signIn(
     .expect(200);
   const headers = { Authorization: `Bearer ${body.token}` };
   return { http: supertest.agent(url).set(headers), headers };
-}
-
-/** Starts a DMS that accepts every store, and returns its URL. */
-async function startFakeDms(): Promise<string> {
-  const dms = createServer((_request, response) =>
-    response.end('{"dmsCode":"DMS-1"}'),
-  );
-  await once(dms.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => void dms.close());
-  return `http://127.0.0.1:${(dms.address() as AddressInfo).port}`;
 }
 
 it('stores and serves a photo with production dependencies only', async () => {
@@ -138,10 +129,12 @@ it('accepts and forwards a store after a database restart', async () => {
   const proxy = new DatabaseProxy(environment.DATABASE_URL);
   await proxy.start();
   onTestFinished(() => proxy.stop());
+  const dms = await startFakeDmsServer();
+  onTestFinished(() => dms.close());
   const server = new ServerProcess(directory, {
     ...environment,
     DATABASE_URL: proxy.url,
-    DMS_BASE_URL: await startFakeDms(),
+    DMS_BASE_URL: dms.url,
   });
   const { http } = await signIn(await server.waitUntilListening());
   await proxy.stop();
@@ -150,24 +143,13 @@ it('accepts and forwards a store after a database restart', async () => {
     .toContain('LISTEN failed');
   await proxy.start();
 
-  const id = randomUUID();
-  const { body: routes } = await http.get('/routes');
-  await http
-    .post('/stores')
-    .field({
-      id,
-      baseRevision: 0,
-      name: 'Anand Traders',
-      routeId: routes[0].id,
-      lat: 13,
-      lng: 80,
-      createdAt: '2025-03-10T11:00:00+05:30',
-    })
-    .expect(200);
+  const { body: store } = await postStore({ http }, {}).expect(200);
 
   await expect
-    .poll(() => http.get(`/stores/${id}`))
-    .toMatchObject({ body: { state: 'synced', dmsCode: 'DMS-1' } });
+    .poll(() => http.get(`/stores/${store.id}`))
+    .toMatchObject({ body: { state: 'synced' } });
+  const { body } = await http.get(`/stores/${store.id}`);
+  expect([...dms.records.values()]).toEqual([{ dmsCode: body.dmsCode }]);
 });
 
 it('exits with 1 and names every bad variable', async () => {

@@ -89,3 +89,18 @@ export function postInsight(
   }
   return request;
 }
+
+export function postStore(user: Client, fields: FormFields): Test {
+  return user.http.post('/stores').field({
+    id: randomUUID(),
+    baseRevision: 0,
+    name: 'Anand Traders',
+    ownerLabel: 'Owner',
+    channel: 'Kirana',
+    address: '14 Canal Bank Road',
+    lat: 13.0067,
+    lng: 80.2571,
+    createdAt: '2026-06-10T11:00:00+05:30',
+    ...fields,
+  });
+}

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Test } from 'supertest';
 import type { StoreDto } from '../../src/stores/dto/store.dto.js';
 import { fetchJson } from './reads.js';
-import type { FormFields } from './record-requests.js';
+import { type FormFields, postStore } from './record-requests.js';
 import { createRoute } from './territory.js';
 import type { TestServer } from './test-server.js';
 import { createSupervisor, type TestUser } from './users.js';
@@ -26,29 +26,16 @@ export async function createStoreClient(
   const { id: routeId } = await createRoute(server, { userId: user.id });
   const id = randomUUID();
 
-  function postStore(fields: FormFields = {}): Test {
-    return user.http.post('/stores').field({
-      id,
-      routeId,
-      baseRevision: 0,
-      name: 'Anand Traders',
-      ownerLabel: 'Owner',
-      channel: 'Kirana',
-      address: '14 Canal Bank Road',
-      lat: 13.0067,
-      lng: 80.2571,
-      createdAt: '2026-06-10T11:00:00+05:30',
-      ...fields,
-    });
-  }
+  const sendStore = (fields: FormFields = {}): Test =>
+    postStore(user, { id, routeId, ...fields });
 
   return {
     user,
     id,
     routeId,
-    postStore,
+    postStore: sendStore,
     saveStore: async (fields) =>
-      (await postStore(fields).expect(200)).body as StoreDto,
+      (await sendStore(fields).expect(200)).body as StoreDto,
     fetchStore: () => fetchJson(user, `/stores/${id}`),
     deleteStore: (baseRevision) =>
       user.http.delete(`/stores/${id}`).query({ baseRevision }),

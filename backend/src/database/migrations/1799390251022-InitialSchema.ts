@@ -32,6 +32,13 @@ export class InitialSchema1799390251022 implements MigrationInterface {
             CREATE INDEX "users_manager_id_idx" ON "users" ("manager_id")
         `);
     await queryRunner.query(`
+            CREATE TABLE "former_assignments" (
+                "user_id" uuid NOT NULL,
+                "record_id" uuid NOT NULL,
+                CONSTRAINT "former_assignments_pkey" PRIMARY KEY ("user_id", "record_id")
+            )
+        `);
+    await queryRunner.query(`
             CREATE TABLE "territory_snapshots" (
                 "user_id" uuid NOT NULL,
                 "month" text NOT NULL,
@@ -430,6 +437,10 @@ export class InitialSchema1799390251022 implements MigrationInterface {
             ADD CONSTRAINT "users_manager_id_fkey" FOREIGN KEY ("manager_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "former_assignments"
+            ADD CONSTRAINT "former_assignments_user_id_fkey" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "territory_snapshots"
             ADD CONSTRAINT "territory_snapshots_user_id_fkey" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -594,6 +605,9 @@ export class InitialSchema1799390251022 implements MigrationInterface {
             ALTER TABLE "territory_snapshots" DROP CONSTRAINT "territory_snapshots_user_id_fkey"
         `);
     await queryRunner.query(`
+            ALTER TABLE "former_assignments" DROP CONSTRAINT "former_assignments_user_id_fkey"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "users" DROP CONSTRAINT "users_manager_id_fkey"
         `);
     await queryRunner.query(`
@@ -697,6 +711,9 @@ export class InitialSchema1799390251022 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "territory_snapshots"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "former_assignments"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."users_manager_id_idx"

@@ -31,7 +31,7 @@ export const creditDefinition: ImportDefinition<typeof columns> = {
   keyColumns: ['distributorCode'],
 
   async writeRows(rows, context) {
-    const userIds = await upsertRecords(
+    const { ownerIds: userIds } = await upsertRecords(
       context,
       { entity: Distributor, key: ['id'], owner: 'userId', asOf: 'creditAsOf' },
       rows.map((row) => ({

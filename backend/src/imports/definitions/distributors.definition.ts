@@ -39,7 +39,7 @@ export const distributorsDefinition: ImportDefinition<typeof columns> = {
   keyColumns: ['code'],
 
   async writeRows(rows, context) {
-    const userIds = await upsertRecords(
+    const { ownerIds: userIds } = await upsertRecords(
       context,
       { entity: Distributor, ...MASTER_KEY, owner: 'userId' },
       rows.map((row) =>

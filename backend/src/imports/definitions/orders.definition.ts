@@ -55,7 +55,7 @@ export const ordersDefinition: ImportDefinition<typeof columns> = {
   keyColumns: ['number'],
 
   async writeRows(rows, context) {
-    const distributorIds = await upsertRecords(
+    const { ownerIds: distributorIds } = await upsertRecords(
       context,
       {
         entity: Order,

@@ -1,3 +1,4 @@
+import { saveFormerAssignments } from '../../assignments/save-former-assignments.js';
 import { Retailer } from '../../retailers/retailer.entity.js';
 import { Route } from '../../routes/route.entity.js';
 import { retailerClassType } from '../columns/choice-types.js';
@@ -72,7 +73,7 @@ export const retailersDefinition: ImportDefinition<typeof columns> = {
 
   async writeRows(rows, context) {
     await context.assignments.snapshotFinishedMonths(context.manager);
-    const routeIds = await upsertRecords(
+    const { ownerIds: routeIds, reassignments } = await upsertRecords(
       context,
       { entity: Retailer, ...MASTER_KEY, owner: 'routeId' },
       rows.map((row) =>
@@ -87,6 +88,7 @@ export const retailersDefinition: ImportDefinition<typeof columns> = {
         }),
       ),
     );
+    await saveFormerAssignments(context.manager, 'retailer', reassignments);
     await notifyAssignees(context.manager, Route, routeIds, ['territory']);
   },
 };

@@ -1,3 +1,4 @@
+import { saveFormerAssignments } from '../../assignments/save-former-assignments.js';
 import { Route } from '../../routes/route.entity.js';
 import { defineNullable } from '../columns/column.js';
 import {
@@ -36,7 +37,7 @@ export const routesDefinition: ImportDefinition<typeof columns> = {
 
   async writeRows(rows, context) {
     await context.assignments.snapshotFinishedMonths(context.manager);
-    const userIds = await upsertRecords(
+    const { ownerIds: userIds, reassignments } = await upsertRecords(
       context,
       { entity: Route, ...MASTER_KEY, owner: 'userId' },
       rows.map((row) =>
@@ -48,6 +49,7 @@ export const routesDefinition: ImportDefinition<typeof columns> = {
         }),
       ),
     );
+    await saveFormerAssignments(context.manager, 'route', reassignments);
     await notifySupervisors(context.manager, userIds, ['territory']);
   },
 };

@@ -84,7 +84,7 @@ export const salesmanActivityDefinition: ImportDefinition<typeof columns> = {
       context.manager,
       rows.map((row) => row.salesmanCode.id),
     );
-    const userIds = await upsertRecords(
+    const { ownerIds: userIds } = await upsertRecords(
       context,
       {
         entity: SalesmanActivity,

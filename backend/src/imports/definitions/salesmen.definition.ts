@@ -23,7 +23,7 @@ export const salesmenDefinition: ImportDefinition<typeof columns> = {
   keyColumns: ['code'],
 
   async writeRows(rows, context) {
-    const distributorIds = await upsertRecords(
+    const { ownerIds: distributorIds } = await upsertRecords(
       context,
       { entity: Salesman, ...MASTER_KEY, owner: 'distributorId' },
       rows.map((row) =>

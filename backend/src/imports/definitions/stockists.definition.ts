@@ -1,3 +1,4 @@
+import { saveFormerAssignments } from '../../assignments/save-former-assignments.js';
 import { Stockist } from '../../stockists/stockist.entity.js';
 import { defineOptional, defineRequired } from '../columns/column.js';
 import {
@@ -38,7 +39,7 @@ export const stockistsDefinition: ImportDefinition<typeof columns> = {
   validateRows: validateCoordinates,
 
   async writeRows(rows, context) {
-    const userIds = await upsertRecords(
+    const { ownerIds: userIds, reassignments } = await upsertRecords(
       context,
       { entity: Stockist, ...MASTER_KEY, owner: 'userId' },
       rows.map((row) =>
@@ -51,6 +52,7 @@ export const stockistsDefinition: ImportDefinition<typeof columns> = {
         }),
       ),
     );
+    await saveFormerAssignments(context.manager, 'stockist', reassignments);
     await notifySupervisors(context.manager, userIds, ['territory']);
   },
 };

@@ -50,7 +50,7 @@ async function writeTargetRecords<R extends Row<typeof keyColumns>>(
     [...supervisorIds.keys()],
   );
 
-  const userIds = await upsertRecords(
+  const { ownerIds: userIds } = await upsertRecords(
     context,
     {
       entity: Target,

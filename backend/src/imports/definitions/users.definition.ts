@@ -212,7 +212,7 @@ export const usersDefinition: ImportDefinition<typeof columns> = {
       USER_TARGET,
       await toUserRecords(manager, managerRows),
     );
-    const managerIds = await upsertRecords(
+    const { ownerIds: managerIds } = await upsertRecords(
       context,
       USER_TARGET,
       await toUserRecords(manager, supervisorRows),

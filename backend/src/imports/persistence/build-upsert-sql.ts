@@ -86,7 +86,9 @@ export function buildUpsertSql<Entity>(
       FROM classified
       WHERE ${table}.id = stored_id AND outcome = ANY($2)
     )
-    SELECT outcome, owner_ids AS "ownerIds", count(*)::int AS "rowCount"
+    SELECT outcome, owner_ids AS "ownerIds", count(*)::int AS "rowCount",
+      json_agg(json_build_object('recordId', stored_id, 'formerOwnerId', owner_ids[1]))
+        FILTER (WHERE owner_ids[1] <> owner_ids[2]) AS reassignments
     FROM classified
     GROUP BY outcome, owner_ids`;
 }

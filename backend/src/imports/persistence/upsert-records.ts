@@ -1,3 +1,4 @@
+import type { Reassignment } from '../../assignments/save-former-assignments.js';
 import type { ImportContext, RowOutcome } from '../import-definition.js';
 import { buildUpsertSql, type UpsertTarget } from './build-upsert-sql.js';
 
@@ -13,6 +14,14 @@ interface OutcomeGroup {
   outcome: RowOutcome;
   rowCount: number;
   ownerIds: (string | null)[];
+  reassignments: Reassignment[] | null;
+}
+
+interface UpsertResult {
+  /** The previous and the new owners of the records that were written. */
+  ownerIds: string[];
+  /** The written records whose incoming owner differs from the stored one. */
+  reassignments: Reassignment[];
 }
 
 /** The as-of time of an unchanged record still advances. */
@@ -39,15 +48,12 @@ function groupByProperties(
   return groups;
 }
 
-/**
- * Inserts or updates records with distinct keys and counts their outcomes.
- * Returns the previous and the new owner ids of the records that were written.
- */
+/** Inserts or updates records with distinct keys and counts their outcomes. */
 export async function upsertRecords<Entity>(
   context: Pick<ImportContext, 'manager' | 'countRows'>,
   target: UpsertTarget<Entity>,
   records: NoInfer<UpsertRecord<Entity>>[],
-): Promise<string[]> {
+): Promise<UpsertResult> {
   const { manager } = context;
   const writtenOutcomes = listWrittenOutcomes(target.asOf !== undefined);
   const writtenGroups: OutcomeGroup[] = [];
@@ -69,5 +75,8 @@ export async function upsertRecords<Entity>(
   }
 
   const ownerIds = new Set(writtenGroups.flatMap((group) => group.ownerIds));
-  return [...ownerIds].filter((id) => id !== null);
+  return {
+    ownerIds: [...ownerIds].filter((id) => id !== null),
+    reassignments: writtenGroups.flatMap((group) => group.reassignments ?? []),
+  };
 }

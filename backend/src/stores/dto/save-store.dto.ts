@@ -32,9 +32,9 @@ export class SaveStoreDto extends BaseRevisionDto {
   @TextField({ maxLength: 300, optional: true })
   address?: string;
 
-  /** One of the user's routes. The accepted store becomes a retailer on it. */
-  @UuidField()
-  routeId: string;
+  /** The route on which the accepted store becomes a retailer. Default: the stored route, or the user's nearest. */
+  @UuidField({ optional: true })
+  routeId?: string;
 
   @LatitudeField()
   lat: number;
@@ -48,9 +48,9 @@ export class SaveStoreDto extends BaseRevisionDto {
   @BooleanField({ nullable: true })
   isMocked?: boolean | null;
 
-  /** The capture time, with the phone's UTC offset. */
-  @CaptureTimeField()
-  createdAt: string;
+  /** The capture time, with the phone's UTC offset. Default: the time of the first save. */
+  @CaptureTimeField({ optional: true })
+  createdAt?: string;
 
   /** The stored photo, to keep it. An uploaded photo replaces it; with neither, it is removed. */
   @UuidListField({ maxItems: MAX_STORE_PHOTOS, optional: true })

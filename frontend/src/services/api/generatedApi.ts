@@ -719,14 +719,14 @@ export type SaveStoreDto = {
   ownerLabel?: string;
   channel?: string;
   address?: string;
-  /** One of the user's routes. The accepted store becomes a retailer on it. */
-  routeId: string;
+  /** The route on which the accepted store becomes a retailer. Default: the stored route, or the user's nearest. */
+  routeId?: string;
   lat: number;
   lng: number;
   accuracyMeters?: number | null;
   isMocked?: boolean | null;
-  /** The capture time, with the phone's UTC offset. */
-  createdAt: string;
+  /** The capture time, with the phone's UTC offset. Default: the time of the first save. */
+  createdAt?: string;
   /** The stored photo, to keep it. An uploaded photo replaces it; with neither, it is removed. */
   keptPhotoIds?: string[];
   photo?: Blob;
