@@ -24,7 +24,6 @@ export const teamText = {
     attendanceCaption: (percent: string, monthName: string) =>
       `${percent} in ${monthName}`,
     attendanceFallbackCaption: 'Day by day',
-    overviewCaption: 'Target, coverage and attendance in your region',
     supervisors: 'Supervisors',
     targetColumn: 'Month target',
     visitProgress: (doneCount: number, totalCount: number) =>

@@ -7,7 +7,6 @@ import { useToday } from '../../../domain/clock/useToday';
 import { AchievementPill } from '../../../domain/targets/components/AchievementPill';
 import { attendanceText } from '../../../locales/attendance';
 import { teamText } from '../../../locales/team';
-import { spacing } from '../../../theme/metrics';
 import { formatTime } from '../../../utils/dateFormat';
 import { joinCaption } from '../../../utils/text';
 import type { DayStatus } from '../../../utils/workingDays';

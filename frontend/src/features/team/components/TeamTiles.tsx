@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { SCREEN_LINKS } from '../../../components/screenLinks';
 import { Tile, TileGrid } from '../../../components/Tile';
 import { useToday } from '../../../domain/clock/useToday';
+import { homeText } from '../../../locales/home';
 import { teamText } from '../../../locales/team';
 import { formatDate } from '../../../utils/dateFormat';
 import { formatPercent } from '../../../utils/percent';
@@ -37,7 +38,11 @@ export function TeamTiles({
               formatDate(today, 'month'),
             ),
     },
-    { ...SCREEN_LINKS.overview, caption: text.overviewCaption, isWide: true },
+    {
+      ...SCREEN_LINKS.overview,
+      caption: homeText.tiles.overview,
+      isWide: true,
+    },
   ];
 
   return (

@@ -61,7 +61,7 @@ describe('Team Feed', () => {
     await renderFeed();
 
     expect(screen.getByTestId('feed-insight')).toHaveTextContent(
-      /Meera.*11:12 am · Lakshmi Provisions.*Low.*Four bottles left/,
+      /Meera.*Low.*11:12 am · Lakshmi Provisions.*Four bottles left/,
     );
   });
 

@@ -69,7 +69,7 @@ describe("Manager's Home", () => {
     await renderApp('/', { server: createServer() });
 
     expect(screen.getAllByTestId('team-member')[1]).toHaveTextContent(
-      /Present 9:04 am · 5\/12 visits.*70\.5%/,
+      /70\.5%.*Present 9:04 am · 5\/12 visits/,
     );
   });
 
