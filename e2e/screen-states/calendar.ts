@@ -1,5 +1,5 @@
 import { addDaysToDate, getToday } from '../../frontend/src/utils/dates';
-import { getSheet, openPlan, pickDate } from '../support/plan';
+import { getSheet, signInAndOpen, pickDate } from '../support/plan';
 import { createReadStates } from '../support/readStates';
 import type { ScreenState } from '../support/screenStates';
 
@@ -7,7 +7,7 @@ export const screenStates: ScreenState[] = [
   {
     name: 'calendar-month',
     isPrimary: true,
-    open: ({ app }) => openPlan(app, '/calendar'),
+    open: ({ app }) => signInAndOpen(app, '/calendar'),
   },
   ...createReadStates({
     name: 'calendar',
@@ -19,7 +19,7 @@ export const screenStates: ScreenState[] = [
   {
     name: 'calendar-previous-month',
     async open({ app }) {
-      await openPlan(app, '/calendar');
+      await signInAndOpen(app, '/calendar');
       await app.getButton('Previous month').click();
     },
   },
@@ -27,7 +27,7 @@ export const screenStates: ScreenState[] = [
     name: 'calendar-plan-leave',
     isPrimary: true,
     async open({ app }) {
-      await openPlan(app, '/calendar');
+      await signInAndOpen(app, '/calendar');
       await app.getButton('Plan leave or week-off').click();
       const sheet = getSheet(app, 'Plan leave or week-off');
       await pickDate(sheet, addDaysToDate(getToday(), 4));
@@ -37,7 +37,7 @@ export const screenStates: ScreenState[] = [
   {
     name: 'calendar-period-actions',
     async open({ app }) {
-      await openPlan(app, '/calendar');
+      await signInAndOpen(app, '/calendar');
       await app.getButton(/^Leave on/).click();
     },
   },

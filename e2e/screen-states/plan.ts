@@ -5,13 +5,13 @@ import { createLongValueState } from '../support/longValues';
 import {
   createServerVisits,
   getVisitRow,
-  openPlan,
+  signInAndOpen,
   pickParty,
   runVisitAction,
   selectOption,
 } from '../support/plan';
 import { createReadStates } from '../support/readStates';
-import type { ScreenState } from '../support/screenStates';
+import { waitForTransitions, type ScreenState } from '../support/screenStates';
 import type { TestServer } from '../support/TestServer';
 import { moveTouch } from '../support/touch';
 
@@ -28,7 +28,7 @@ async function runMenuAction(
 }
 
 async function fillWeeklyVisit(app: AppDriver): Promise<void> {
-  await openPlan(app, getDayUrl(1));
+  await signInAndOpen(app, getDayUrl(1));
   await app.getButton('Add visit').click();
   await app.getButton(/^Retailer or stockist/).click();
   await pickParty(app, 'Lakshmi Provisions');
@@ -43,18 +43,18 @@ async function openEndingSeries(
     `UPDATE visits SET recurrence = 'weekly', series_id = id, series_start_date = date WHERE date = $1`,
     [getToday()],
   );
-  await openPlan(app, '/plan?view=month');
+  await signInAndOpen(app, '/plan?view=month');
 }
 
 async function openSuggestions(app: AppDriver): Promise<void> {
-  await openPlan(app, '/plan/suggest?view=week');
+  await signInAndOpen(app, '/plan/suggest?view=week');
   await app.getText(/^Untick/).waitFor();
 }
 
 const dayState: ScreenState = {
   name: 'plan-day',
   isPrimary: true,
-  open: ({ app }) => openPlan(app),
+  open: ({ app }) => signInAndOpen(app, '/plan'),
 };
 
 const suggestState: ScreenState = {
@@ -76,7 +76,7 @@ export const screenStates: ScreenState[] = [
   {
     name: 'plan-day-in-progress',
     async open({ app }) {
-      await openPlan(app);
+      await signInAndOpen(app, '/plan');
       await app.getButton('Done: Anand Super Mart').click();
       await app.getButton('Done: Velan Stockists').click();
       await runVisitAction(app, 'New Star Bakery', 'Skip');
@@ -91,7 +91,7 @@ export const screenStates: ScreenState[] = [
   {
     name: 'plan-day-unsynced',
     async open({ app, page }) {
-      await openPlan(app);
+      await signInAndOpen(app, '/plan');
       await page.route('**/visits{,/*}', (route) =>
         route.fulfill({
           status: 422,
@@ -108,20 +108,20 @@ export const screenStates: ScreenState[] = [
     name: 'plan-day-missed',
     async open({ app, server }) {
       await server.runQuery('UPDATE visits SET date = date - 1');
-      await openPlan(app, getDayUrl(-1));
+      await signInAndOpen(app, getDayUrl(-1));
     },
   },
   {
     name: 'plan-day-location-denied',
     async open({ app }) {
       await app.setDeviceState({ locationAccess: 'denied' });
-      await openPlan(app);
+      await signInAndOpen(app, '/plan');
     },
   },
   {
     name: 'plan-week',
     isPrimary: true,
-    open: ({ app }) => openPlan(app, '/plan?view=week'),
+    open: ({ app }) => signInAndOpen(app, '/plan?view=week'),
   },
   {
     name: 'plan-month',
@@ -138,7 +138,7 @@ export const screenStates: ScreenState[] = [
   {
     name: 'plan-menu',
     async open({ app }) {
-      await openPlan(app);
+      await signInAndOpen(app, '/plan');
       await app.getButton('More actions').click();
     },
   },
@@ -146,7 +146,7 @@ export const screenStates: ScreenState[] = [
     name: 'plan-visit-actions',
     isPrimary: true,
     async open({ app }) {
-      await openPlan(app);
+      await signInAndOpen(app, '/plan');
       await getVisitRow(app, 'Lakshmi Provisions').click();
     },
   },
@@ -162,7 +162,7 @@ export const screenStates: ScreenState[] = [
     name: 'plan-add-visit-invalid',
     async open({ app, server }) {
       await createServerVisits(server, addDaysToDate(getToday(), 1), 30);
-      await openPlan(app, getDayUrl(1));
+      await signInAndOpen(app, getDayUrl(1));
       await app.getButton('Add visit').click();
       await app.getButton('Save visit').click();
     },
@@ -179,8 +179,9 @@ export const screenStates: ScreenState[] = [
     name: 'plan-skip-invalid',
     isPrimary: true,
     async open({ app }) {
-      await openPlan(app);
+      await signInAndOpen(app, '/plan');
       await runVisitAction(app, 'Green Cross Chemist', 'Skip');
+      await waitForTransitions(app.page);
       await app.getButton('Skip visit').click();
     },
   },
@@ -188,7 +189,7 @@ export const screenStates: ScreenState[] = [
     name: 'plan-reschedule',
     isPrimary: true,
     async open({ app }) {
-      await openPlan(app);
+      await signInAndOpen(app, '/plan');
       await runVisitAction(app, 'Green Cross Chemist', 'Reschedule');
     },
   },
@@ -196,7 +197,7 @@ export const screenStates: ScreenState[] = [
     name: 'plan-move-remaining',
     async open({ app, server }) {
       await createServerVisits(server, addDaysToDate(getToday(), 1), 27);
-      await openPlan(app);
+      await signInAndOpen(app, '/plan');
       await runMenuAction(app, /^Move remaining visits/);
     },
   },
@@ -204,13 +205,31 @@ export const screenStates: ScreenState[] = [
     name: 'plan-add-many',
     isPrimary: true,
     async open({ app }) {
-      await openPlan(app, '/plan/add-many');
+      await signInAndOpen(app, '/plan/add-many');
       await app.page.getByRole('dialog').getByText('Adyar Market').click();
       await app.getButton('Tick all').click();
     },
   },
   suggestState,
   createLongValueState(suggestState),
+  {
+    name: 'plan-suggest-drafting',
+    async open({ app, page }) {
+      await openSuggestions(app);
+      // Drafting advances through timers without a delay. Dropping one keeps the progress on screen.
+      await page.evaluate(() => {
+        const setRealTimeout = window.setTimeout.bind(window);
+        let remainingStepCount = 12;
+        Object.assign(window, {
+          setTimeout: (handler: () => void, delayMs?: number) =>
+            delayMs === 0 && remainingStepCount-- === 0
+              ? 0
+              : setRealTimeout(handler, delayMs),
+        });
+      });
+      await selectOption(app, 'Month');
+    },
+  },
   {
     name: 'plan-suggest-none-due',
     async open({ app, page }) {
@@ -219,18 +238,18 @@ export const screenStates: ScreenState[] = [
           json: [buildRetailer({ lastVisitedAt: new Date().toISOString() })],
         }),
       );
-      await openPlan(app, '/plan/suggest');
+      await signInAndOpen(app, '/plan/suggest');
       await app.getText('No stores are due').waitFor();
     },
   },
   {
     name: 'plan-map',
     isPrimary: true,
-    open: ({ app }) => openPlan(app, '/plan/map'),
+    open: ({ app }) => signInAndOpen(app, '/plan/map'),
   },
   {
     name: 'plan-map-empty',
     open: ({ app }) =>
-      openPlan(app, `/plan/map?date=${addDaysToDate(getToday(), 1)}`),
+      signInAndOpen(app, `/plan/map?date=${addDaysToDate(getToday(), 1)}`),
   },
 ];

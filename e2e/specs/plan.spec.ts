@@ -13,7 +13,7 @@ import {
   getSheet,
   getVisitRow,
   listServerVisits,
-  openPlan,
+  signInAndOpen,
   pickDate,
   pickParty,
   runVisitAction,
@@ -35,7 +35,7 @@ test('acceptance check 5: a visit added for tomorrow appears in its Day view as 
   server,
 }) => {
   await server.runQuery('DELETE FROM visits');
-  await openPlan(app);
+  await signInAndOpen(app, '/plan');
 
   await app.getButton('Add visit').click();
   await app.getButton(/^Retailer or stockist/).click();
@@ -59,7 +59,7 @@ test('acceptance check 6: swiping to Skip with an empty reason is blocked with a
   app,
   server,
 }) => {
-  await openPlan(app);
+  await signInAndOpen(app, '/plan');
 
   await moveTouch(getVisitRow(app, 'New Star Bakery'), {
     deltaX: -SWIPE_DISTANCE,
@@ -82,7 +82,7 @@ test('one swipe marks a visit done with a fix', async ({
   server,
 }) => {
   await app.setDeviceState({ position: { lat: 13.0032, lng: 80.2562 } });
-  await openPlan(app);
+  await signInAndOpen(app, '/plan');
   const row = getVisitRow(app, 'Lakshmi Provisions');
 
   await moveTouch(row, { deltaX: SWIPE_DISTANCE });
@@ -102,7 +102,7 @@ for (const { grip, selector, holdMs } of [
     app,
     server,
   }) => {
-    await openPlan(app);
+    await signInAndOpen(app, '/plan');
 
     await moveTouch(getVisitRow(app, 'Velan Stockists').locator(selector), {
       deltaY: DRAG_DISTANCE,
@@ -126,7 +126,7 @@ test('a vertical swipe on a row scrolls a long day', async ({
   server,
 }) => {
   await createServerVisits(server, getTomorrow(), 30);
-  await openPlan(app, `/plan?date=${getTomorrow()}`);
+  await signInAndOpen(app, `/plan?date=${getTomorrow()}`);
 
   await moveTouch(app.getButton(/ · Stop 6 · /), { deltaY: -350 });
 
@@ -138,13 +138,13 @@ test('a long day opens at the next stop', async ({ app, server }) => {
   await createServerVisits(server, getToday(), 30);
   await server.runQuery(`UPDATE visits SET status = 'done' WHERE slot <= 20`);
 
-  await openPlan(app);
+  await signInAndOpen(app, '/plan');
 
   await expect(app.getButton(/ · Stop 21 · Planned · Next/)).toBeInViewport();
 });
 
 test('swiping the week strip opens the next week', async ({ app, page }) => {
-  await openPlan(app);
+  await signInAndOpen(app, '/plan');
 
   await moveTouch(page.getByRole('tablist'), { deltaX: -SWIPE_DISTANCE });
 
@@ -163,7 +163,7 @@ for (const { action, confirmations } of [
   }) => {
     await server.runQuery('DELETE FROM visits');
     await createServerVisits(server, getTomorrow(), 30);
-    await openPlan(app, `/plan?date=${getTomorrow()}`);
+    await signInAndOpen(app, `/plan?date=${getTomorrow()}`);
     await app.setDeviceState({ isOnline: false });
     await app.getButton(/ · Stop 1 · /).click();
     for (const buttonName of [
@@ -194,7 +194,7 @@ test('Undo restores a visit whose deletion has synced', async ({
   app,
   server,
 }) => {
-  await openPlan(app);
+  await signInAndOpen(app, '/plan');
   const originalVisits = await listServerVisits(server, getToday());
   await runVisitAction(app, 'New Star Bakery', 'Delete');
   await expect.poll(() => listServerVisits(server, getToday())).toHaveLength(6);
@@ -236,7 +236,7 @@ test('an accepted month of at least 600 visits syncs in at most 5 requests', asy
 }) => {
   const month = addMonthsToMonth(getMonth(getToday()), 2);
   await server.runQuery(`UPDATE retailers SET class = 'A'`);
-  await openPlan(
+  await signInAndOpen(
     app,
     `/plan/suggest?view=month&date=${getFirstDateOfMonth(month)}`,
   );
@@ -264,4 +264,45 @@ test('an accepted month of at least 600 visits syncs in at most 5 requests', asy
     .toBeGreaterThan(600);
   await app.waitUntilIdle();
   expect(requestCount).toBeLessThanOrEqual(5);
+});
+
+test('a route of 43 retailers is planned on two days', async ({
+  app,
+  server,
+}) => {
+  await server.runQuery('DELETE FROM visits');
+  await signInAndOpen(app, '/routes');
+  await app.getText('Adyar Market').click();
+  await app.getButton('Plan visits on this route').click();
+
+  await app.getButton('Tick all').click();
+  await app.getButton('Add 43 visits on 2 days').click();
+
+  await expect(app.getText('0 of 30 done')).toBeVisible();
+  await expect
+    .poll(() =>
+      listServerVisits(server, getTomorrow(), addDaysToDate(getToday(), 2)),
+    )
+    .toHaveLength(13);
+});
+
+test('planning leave moves the visits of that day', async ({ app, server }) => {
+  await server.runQuery('DELETE FROM visits');
+  await createServerVisits(server, getTomorrow(), 5);
+  await signInAndOpen(app, '/calendar');
+  await app.getButton('Plan leave or week-off').click();
+  await pickDate(getSheet(app, 'Plan leave or week-off'), getTomorrow());
+
+  await app.getButton('Save').click();
+  await app.getButton(/^Move to/).click();
+
+  await expect
+    .poll(() =>
+      listServerVisits(
+        server,
+        addDaysToDate(getToday(), 2),
+        addDaysToDate(getToday(), 3),
+      ),
+    )
+    .toHaveLength(5);
 });

@@ -15,7 +15,10 @@ type ServerVisit = Pick<
   'partyName' | 'slot' | 'status' | 'reason' | 'lat' | 'lng'
 >;
 
-export async function openPlan(app: AppDriver, url = '/plan'): Promise<void> {
+export async function signInAndOpen(
+  app: AppDriver,
+  url: string,
+): Promise<void> {
   await app.signIn('supervisor');
   await app.openScreen(url);
   await app.getButton('Back').waitFor();

@@ -96,9 +96,9 @@ export function MonthGridCell({
 }
 
 const useStyles = createUseStyles(({ colors }) => ({
-  touchTarget: { minHeight: sizes.touchTarget, padding: spacing.xxs },
+  touchTarget: { padding: spacing.xxs },
   cell: {
-    flexGrow: 1,
+    minHeight: sizes.touchTarget - 2 * spacing.xxs,
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: 5,

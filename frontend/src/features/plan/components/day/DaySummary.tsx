@@ -13,6 +13,7 @@ import { formatDate } from '../../../../utils/dateFormat';
 import { getMonth, type BusinessDate } from '../../../../utils/dates';
 import { formatDistance, type Coordinates } from '../../../../utils/geo';
 import { joinCaption } from '../../../../utils/text';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { formatDayProgress } from '../../lib/describeVisit';
 import { calculatePathLengthKm } from '../../lib/pathLength';
 
@@ -31,6 +32,7 @@ export function DaySummary({
   onNearestOrder,
 }: DaySummaryProps): ReactElement {
   const findParty = useFindParty();
+  const isNarrowLayout = useIsNarrowLayout();
   const stops = listStops(plan, date);
   const plannedStops = stops.filter(isPlanned);
   const isPast = date < plan.today;
@@ -67,7 +69,7 @@ export function DaySummary({
         <Button
           variant="secondary"
           size="compact"
-          icon="git-branch-outline"
+          icon={isNarrowLayout ? undefined : 'git-branch-outline'}
           label={planText.nearestOrder.button}
           onPress={onNearestOrder}
         />

@@ -3,7 +3,7 @@ import { Controller, useController } from 'react-hook-form';
 
 import { Button } from '../../../../components/Button';
 import { ButtonRow } from '../../../../components/ButtonRow';
-import { SegmentedControl } from '../../../../components/SegmentedControl';
+import { ChipGroup } from '../../../../components/ChipGroup';
 import { SelectField } from '../../../../components/SelectField';
 import { Sheet } from '../../../../components/Sheet';
 import { PartyPicker } from '../../../../domain/territory/PartyPicker';
@@ -53,7 +53,7 @@ function VisitForm({ onClose, ...options }: VisitFormProps): ReactElement {
           control={control}
           name="scope"
           render={({ field }) => (
-            <SegmentedControl
+            <ChipGroup
               label={planText.series.scopeLabel}
               options={SCOPE_OPTIONS}
               value={field.value}

@@ -42,17 +42,19 @@ export function SuggestionFields({
             onChange={(startDate) => onChange({ startDate })}
           />
         </View>
-        <Field label={text.visitsPerDay}>
-          <View style={styles.stepper}>
-            <Stepper
-              label={text.visitsPerDay}
-              value={settings.visitsPerDay}
-              min={1}
-              max={MAX_VISITS_PER_DAY}
-              onChange={(visitsPerDay) => onChange({ visitsPerDay })}
-            />
-          </View>
-        </Field>
+        <View style={styles.visitsPerDay}>
+          <Field label={text.visitsPerDay}>
+            <View style={styles.stepper}>
+              <Stepper
+                label={text.visitsPerDay}
+                value={settings.visitsPerDay}
+                min={1}
+                max={MAX_VISITS_PER_DAY}
+                onChange={(visitsPerDay) => onChange({ visitsPerDay })}
+              />
+            </View>
+          </Field>
+        </View>
       </View>
     </>
   );
@@ -61,5 +63,6 @@ export function SuggestionFields({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   date: { flex: 1 },
+  visitsPerDay: { width: 124 },
   stepper: { justifyContent: 'center', height: sizes.control },
 });
