@@ -1,5 +1,6 @@
 import type { FakeDeviceState } from '../../dev/fakes/FakeDevice';
 import type { AppDriver } from '../support/AppDriver';
+import { createReadStates } from '../support/readStates';
 import type { ScreenState } from '../support/screenStates';
 
 async function openAttendance(
@@ -82,4 +83,10 @@ export const screenStates: ScreenState[] = [
       await app.getButton('Cancel today’s leave').click();
     },
   },
+  ...createReadStates({
+    name: 'attendance',
+    role: 'supervisor',
+    url: '/attendance',
+    apiPath: '/attendance',
+  }),
 ];

@@ -1,10 +1,9 @@
 import { TEST_LOGINS } from '../../dev/testLogins';
 import type { AppDriver } from '../support/AppDriver';
+import { createLongValueState } from '../support/longValues';
 import type { ScreenState } from '../support/screenStates';
 
 const CLOCK_OFFSET_MS = 25 * 60_000;
-const LONG_NAME =
-  'Venkatanarasimharajuvaripeta Subramaniam Balasubramanian மீனாட்சி சுந்தரம்';
 
 async function markPresent(app: AppDriver): Promise<void> {
   await app.getButton('Mark present').click();
@@ -36,16 +35,14 @@ export const screenStates: ScreenState[] = [
       await app.getText('Offline').waitFor();
     },
   },
-  {
-    name: 'home-unsynced-long-names',
-    open: async ({ app, server }) => {
-      await server.runQuery('UPDATE users SET name = $1', [LONG_NAME]);
-      await server.runQuery('UPDATE visits SET party_name = $1', [LONG_NAME]);
+  createLongValueState({
+    name: 'home-unsynced',
+    open: async ({ app }) => {
       await app.signIn('supervisor');
       await app.setDeviceState({ isOnline: false });
       await markPresent(app);
     },
-  },
+  }),
   {
     name: 'home-loading',
     open: async ({ app, page, server }) => {
@@ -98,14 +95,13 @@ export const screenStates: ScreenState[] = [
       await app.getButton('Open menu').click();
     },
   },
-  {
-    name: 'home-drawer-manager-long-name',
-    open: async ({ app, server }) => {
-      await server.runQuery('UPDATE users SET name = $1', [LONG_NAME]);
+  createLongValueState({
+    name: 'home-drawer-manager',
+    open: async ({ app }) => {
       await app.signIn('manager');
       await app.getButton('Open menu').click();
     },
-  },
+  }),
   {
     name: 'home-sign-out-unsynced',
     open: async ({ app }) => {

@@ -12,7 +12,10 @@ export function useIsInButtonRow(): boolean {
   return useContext(ButtonRowContext);
 }
 
-/** Its buttons share the width, and stack when their labels do not fit side by side. */
+/**
+ * Its buttons share the width, and stack when their labels do not fit side by side.
+ * A button in a nested column needs a ButtonRow of its own, or Yoga grows it to the screen's height.
+ */
 export function ButtonRow({ children }: PropsWithChildren): ReactElement {
   return (
     <ButtonRowContext value>

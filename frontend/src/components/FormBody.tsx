@@ -5,7 +5,6 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 
-import { spacing } from '../theme/metrics';
 import { BOTTOM_BAR_HEIGHT } from './BottomBar';
 import { useBodyPadding } from './useBodyPadding';
 import {

@@ -7,6 +7,7 @@ import { spacing } from '../theme/metrics';
 import { hasCoordinates } from '../utils/geo';
 import { playLightHaptic } from '../utils/haptics';
 import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { useToast } from './ToastProvider';
 import { useSaveAction } from './useSaveAction';
 
@@ -42,24 +43,28 @@ export function MarkPresentButton({
 
   return (
     <View style={[styles.column, skipPosition === 'above' && styles.reversed]}>
-      <Button
-        icon="location-outline"
-        label={
-          isLocating
-            ? attendanceText.location.locating
-            : attendanceText.markStatus.present
-        }
-        isDisabled={isDisabled}
-        isLoading={phase !== 'idle'}
-        onPress={() => runSave(savePresent)}
-      />
-      {isLocating && (
+      <ButtonRow>
         <Button
-          variant="text"
-          size="compact"
-          label={attendanceText.location.skip}
-          onPress={skipLocation}
+          icon="location-outline"
+          label={
+            isLocating
+              ? attendanceText.location.locating
+              : attendanceText.markStatus.present
+          }
+          isDisabled={isDisabled}
+          isLoading={phase !== 'idle'}
+          onPress={() => runSave(savePresent)}
         />
+      </ButtonRow>
+      {isLocating && (
+        <ButtonRow>
+          <Button
+            variant="text"
+            size="compact"
+            label={attendanceText.location.skip}
+            onPress={skipLocation}
+          />
+        </ButtonRow>
       )}
     </View>
   );

@@ -45,7 +45,7 @@ export function ScreenHeader({
           role="heading"
           variant="title"
           color="title"
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.title}
         >
           {title}
@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
   },
-  title: { flex: 1, marginLeft: spacing.xxs },
+  title: { flex: 1, minWidth: 0, marginLeft: spacing.xxs },
 });

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme/metrics';
 import { AppText } from './AppText';
+import { SplitRow } from './SplitRow';
 
 interface SectionLabelProps {
   label: string;
@@ -14,7 +13,7 @@ export function SectionLabel({
   detail,
 }: SectionLabelProps): ReactElement {
   return (
-    <View style={styles.row}>
+    <SplitRow>
       <AppText role="heading" variant="overline" color="secondary">
         {label}
       </AppText>
@@ -23,16 +22,6 @@ export function SectionLabel({
           {detail}
         </AppText>
       )}
-    </View>
+    </SplitRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
-});

@@ -6,7 +6,7 @@ export const settingsText = {
   location: 'Location',
   locationHint: 'Attendance and distances',
   camera: 'Camera',
-  cameraHint: 'Insight and store photos',
+  cameraHint: 'For photos',
   access: {
     granted: 'Allowed',
     denied: 'Not allowed',

@@ -1,8 +1,4 @@
-import {
-  createPresentRecord,
-  isAttendanceEditable,
-  isStatusAllowed,
-} from './attendanceRules';
+import { createPresentRecord, isStatusAllowed } from './attendanceRules';
 
 const TODAY = '2027-01-21';
 
@@ -21,17 +17,6 @@ describe('isStatusAllowed', () => {
     ['weekoff', '2027-03-23', false],
   ] as const)('for %s on %s is %s', (status, date, expected) => {
     expect(isStatusAllowed(status, date, TODAY)).toBe(expected);
-  });
-});
-
-describe('isAttendanceEditable', () => {
-  it.each([
-    ['present', '2027-01-21', false],
-    ['leave', '2027-01-20', false],
-    ['holiday', '2027-01-21', true],
-    ['weekoff', '2027-01-22', true],
-  ] as const)('for %s on %s is %s', (status, date, expected) => {
-    expect(isAttendanceEditable({ status, date }, TODAY)).toBe(expected);
   });
 });
 

@@ -33,14 +33,6 @@ export function isStatusAllowed(
   return date >= today && date <= getLastPlannableDate(today);
 }
 
-/** Present and past days are final. */
-export function isAttendanceEditable(
-  { status, date }: Pick<AttendanceFields, 'status' | 'date'>,
-  today: BusinessDate,
-): boolean {
-  return status !== 'present' && date >= today;
-}
-
 export function createPresentRecord(
   markedAt: Date,
   fix: LocationFix | null,
