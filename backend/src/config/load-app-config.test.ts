@@ -57,6 +57,7 @@ it.each([
   ['DATABASE_POOL_SIZE', 'ten'],
   ['JWT_SECRET', 'x'.repeat(31)],
   ['COMPANY_TIME_ZONE', 'Asia/Chennai'],
+  ['COMPANY_TIME_ZONE', 'IST'],
   ['COMPANY_CURRENCY', 'Rupee'],
   ['COMPANY_LOCALE', 'en_IN'],
   ['COMPANY_WEEKLY_OFF_DAY', 'sun'],

@@ -17,6 +17,9 @@ import {
 import { type AppConfig, Weekday } from './app-config.js';
 
 const REQUIRED = { message: '$property is required' };
+const INVALID_TIME_ZONE = {
+  message: '$property must be an IANA time zone such as Asia/Kolkata',
+};
 
 class Environment {
   @IsDefined(REQUIRED)
@@ -37,10 +40,10 @@ class Environment {
   @IsDefined(REQUIRED)
   PHOTO_DIRECTORY: string;
 
+  // Intl also accepts IST and +05:30, which PostgreSQL reads as Israel and as UTC-05:30.
   @IsDefined(REQUIRED)
-  @IsTimeZone({
-    message: '$property must be an IANA time zone such as Asia/Kolkata',
-  })
+  @Matches(/^UTC$|\//, INVALID_TIME_ZONE)
+  @IsTimeZone(INVALID_TIME_ZONE)
   COMPANY_TIME_ZONE: string;
 
   @IsDefined(REQUIRED)
@@ -97,7 +100,7 @@ class Environment {
 }
 
 export class ConfigError extends Error {
-  constructor(readonly problems: string[]) {
+  constructor(problems: string[]) {
     super(`Invalid configuration: ${problems.join('; ')}`);
   }
 }
