@@ -9,7 +9,6 @@ import {
   ALL_ROLES,
   getBearerHeaders,
   getOwnerHeaders,
-  INTEGRATION_API_KEY,
 } from './support/access-table.js';
 import {
   callOperation,
@@ -26,7 +25,7 @@ import { createManager, createSupervisor } from './support/users.js';
 
 const USER_FACTORIES = { supervisor: createSupervisor, manager: createManager };
 
-const server = useTestServer({ INTEGRATION_API_KEY });
+const server = useTestServer();
 
 function loadRecords(userId: string): Promise<SyncedRecord[][]> {
   return Promise.all(

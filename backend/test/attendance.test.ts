@@ -214,9 +214,14 @@ describe('dates for a record captured on 10 March', () => {
 });
 
 describe('GET /attendance', () => {
-  it('lists an inclusive range by date', async () => {
+  it.each([
+    ['from=2025-03-12&to=2025-03-13', ['2025-03-12', '2025-03-13']],
+    ['from=2025-03-13', ['2025-03-13', '2025-04-14']],
+    ['to=2025-03-12', ['2025-03-11', '2025-03-12']],
+    ['', ['2025-03-11', '2025-03-12', '2025-03-13', '2025-04-14']],
+  ])('lists the range "%s" by date', async (query, expectedDates) => {
     for (const date of [
-      '2025-03-14',
+      '2025-04-14',
       '2025-03-13',
       '2025-03-12',
       '2025-03-11',
@@ -224,13 +229,10 @@ describe('GET /attendance', () => {
       await putAttendance(user, date, { status: 'leave' });
     }
 
-    const response = await user.http.get(
-      '/attendance?from=2025-03-12&to=2025-03-13',
-    );
+    const response = await user.http.get(`/attendance?${query}`);
 
-    expect(response.body).toMatchObject([
-      { date: '2025-03-12' },
-      { date: '2025-03-13' },
-    ]);
+    expect(response.body).toMatchObject(
+      expectedDates.map((date) => ({ date })),
+    );
   });
 });

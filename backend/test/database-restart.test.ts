@@ -8,7 +8,7 @@ import {
 import { captureLogs } from './support/logs.js';
 import { putAttendance } from './support/record-requests.js';
 import { startTestServer, type TestServer } from './support/test-server.js';
-import { lockUsers } from './support/user-lock.js';
+import { lockUsers } from './support/locks.js';
 import { createSupervisor } from './support/users.js';
 
 let environment: Environment;

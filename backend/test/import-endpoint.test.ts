@@ -1,11 +1,18 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { INTEGRATION_API_KEY, useBackOffice } from './support/back-office.js';
+import { StoreSubmissionsService } from '../src/stores/store-submissions.service.js';
+import { useBackOffice } from './support/back-office.js';
+import { INTEGRATION_API_KEY } from './support/environment.js';
+import { waitUntilQueryBlocks } from './support/locks.js';
+import { createStoreClient } from './support/stores.js';
 import { startTestServer } from './support/test-server.js';
 
 const { server, importFile, importRows, getBalances } = useBackOffice();
 
 const PATH = '/integration/imports/credit';
 const ROWS = [{ distributorCode: 'D-1042', outstanding: 100 }];
+const RETAILER_ROWS = [
+  { code: 'R-1', name: 'Anand Stores', routeCode: 'CHN-01' },
+];
 
 describe('POST /integration/imports/:type', () => {
   it('returns 401 for a wrong key', async () => {
@@ -50,15 +57,32 @@ describe('POST /integration/imports/:type', () => {
   });
 
   it('creates one record from concurrent imports of the same row', async () => {
-    const rows = [{ code: 'R-1', name: 'Anand Stores', routeCode: 'CHN-01' }];
-
     const responses = await Promise.all(
-      [1, 2, 3].map(() => importRows('retailers', rows)),
+      [1, 2, 3].map(() => importRows('retailers', RETAILER_ROWS)),
     );
 
     expect(
       responses.map(({ body }) => Number(body.createdCount)).sort(),
     ).toEqual([0, 0, 1]);
+  });
+
+  it('updates the retailer that a concurrent DMS acceptance creates', async () => {
+    const client = await createStoreClient(server);
+    const { submissionId } = await client.saveStore();
+    let pendingResponse: Promise<unknown> | undefined;
+
+    await server.database.transaction(async (manager) => {
+      await server.app
+        .get(StoreSubmissionsService)
+        .applyResult(manager, submissionId, { dmsCode: 'R-1' });
+      pendingResponse = Promise.resolve(importRows('retailers', RETAILER_ROWS));
+      await waitUntilQueryBlocks(server);
+    });
+
+    expect(await pendingResponse).toMatchObject({
+      status: 200,
+      body: { updatedCount: 1 },
+    });
   });
 });
 

@@ -181,6 +181,36 @@ describe('reassignment by import', () => {
     ]);
   });
 
+  it("gives a finished month's late category to that month's supervisor", async () => {
+    setClock('2025-06-10T06:00:00Z');
+    const successor = await createSupervisor(server);
+    await createTarget(server, company.distributor, {
+      month: '2025-05',
+      achievedValue: 400,
+    });
+    await importRows('distributors', [
+      {
+        code: 'D-1042',
+        name: 'Kaveri',
+        type: 'DD',
+        supervisorEmail: successor.email,
+      },
+    ]).expect(200);
+
+    await importRows('achievements', [
+      {
+        distributorCode: 'D-1042',
+        month: '2025-05',
+        category: 'Skin care',
+        achievedValue: 50,
+      },
+    ]).expect(200);
+
+    expect(
+      await fetchJson(company.supervisor, '/targets?month=2025-05'),
+    ).toMatchObject([{ achievedValue: 450 }]);
+  });
+
   it("leaves a finished month's coverage unchanged when a route moves", async () => {
     setClock('2025-06-10T06:00:00Z');
     const successor = await createSupervisor(server);

@@ -123,7 +123,7 @@ describe('deactivation by import', () => {
     await expect.poll(() => stream.isClosed).toBe(true);
   });
 
-  it('ends sign-ins for good, even after reactivation', async () => {
+  it('keeps the sessions revoked after a reactivation', async () => {
     await deactivateSupervisor();
     await reactivateSupervisor();
 

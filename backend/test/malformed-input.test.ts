@@ -1,10 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import {
-  ACCESS_TABLE,
-  getOwnerHeaders,
-  INTEGRATION_API_KEY,
-} from './support/access-table.js';
+import { ACCESS_TABLE, getOwnerHeaders } from './support/access-table.js';
 import {
   callOperation,
   getInputSchemas,
@@ -53,7 +49,7 @@ function getInvalidValues({
   ];
 }
 
-const server = useTestServer({ INTEGRATION_API_KEY });
+const server = useTestServer();
 
 describe.each(
   OPERATIONS.filter((operation) => getInputSchemas(operation).length > 0),
@@ -114,7 +110,7 @@ describe('malformed requests', () => {
     ['/visits?from=2025-03-11&to=2025-03-10', 422, 'VALIDATION_FAILED'],
     ['/visits?from=2020-01-01&to=2025-01-01', 422, 'VALIDATION_FAILED'],
     ['/attendance?from=2020-01-01&to=2025-01-01', 422, 'VALIDATION_FAILED'],
-    ['/attendance', 422, 'VALIDATION_FAILED'],
+    ['/attendance?from=&to=', 422, 'VALIDATION_FAILED'],
     ['/insights?cursor=abc', 422, 'VALIDATION_FAILED'],
     ['/insights?limit=1&limit=2', 422, 'VALIDATION_FAILED'],
     ['/photos/%FF', 400, 'BAD_REQUEST'],

@@ -5,6 +5,7 @@ import {
   StoreSubmissionsService,
 } from '../src/stores/store-submissions.service.js';
 import { setClock } from './support/clock.js';
+import { waitUntilQueryBlocks } from './support/locks.js';
 import { fetchJson } from './support/reads.js';
 import {
   countForwardingJobs,
@@ -27,12 +28,6 @@ let submissionId: string;
 function applyResult(result: DmsResult): Promise<DmsResultOutcome> {
   return server.database.transaction((manager) =>
     submissions.applyResult(manager, submissionId, result),
-  );
-}
-
-function listBlockedConnections(): Promise<unknown[]> {
-  return server.database.query(
-    `SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
   );
 }
 
@@ -61,7 +56,7 @@ describe.each([
     await server.database.transaction(async (manager) => {
       await submissions.markHandedOver(manager, [submissionId]);
       pendingResponse = Promise.resolve(sendChange());
-      await expect.poll(listBlockedConnections).toHaveLength(1);
+      await waitUntilQueryBlocks(server);
     });
 
     expect(await pendingResponse).toMatchObject(HANDED_OVER_RESPONSE);

@@ -1,8 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import type { EntityManager } from 'typeorm';
+import { Any, type EntityManager } from 'typeorm';
 import { addMonths, getCurrentMonth } from '../common/months.js';
 import { AppConfig } from '../config/app-config.js';
+import { selectProperties } from '../database/define-query.js';
 import { Retailer } from '../retailers/retailer.entity.js';
+import { Target } from '../targets/target.entity.js';
 
 const INSERT_MISSING_SNAPSHOTS_SQL = `
   INSERT INTO territory_snapshots (user_id, month, retailer_ids)
@@ -50,6 +52,36 @@ export class AssignmentsService {
       );
       await manager.query(INSERT_MISSING_SNAPSHOTS_SQL, [previousMonth]);
     }
+  }
+
+  /**
+   * Returns a lookup of the supervisor who holds a distributor's finished month. A category
+   * that is imported for that month after a reassignment belongs to the same supervisor.
+   */
+  async loadFinishedMonthOwners(
+    manager: EntityManager,
+    distributorIds: string[],
+    months: string[],
+  ): Promise<(distributorId: string, month: string) => string | undefined> {
+    const currentMonth = getCurrentMonth(this.config.company.timeZone);
+    const finishedMonths = [...new Set(months)].filter(
+      (month) => month < currentMonth,
+    );
+    const targets = await selectProperties(manager, Target, 'target', [
+      'distributorId',
+      'month',
+      'userId',
+    ])
+      .distinct()
+      .where({ distributorId: Any(distributorIds), month: Any(finishedMonths) })
+      .getRawMany<Pick<Target, 'distributorId' | 'month' | 'userId'>>();
+    const userIds = new Map(
+      targets.map(({ distributorId, month, userId }) => [
+        `${distributorId} ${month}`,
+        userId,
+      ]),
+    );
+    return (distributorId, month) => userIds.get(`${distributorId} ${month}`);
   }
 
   /** Call after changing distributors or salesmen. Moves the current and later months to the current supervisor. */

@@ -3,7 +3,10 @@ import { InjectRepository } from '@nestjs/typeorm';
 import { Between, Repository } from 'typeorm';
 import type { AuthenticatedUser } from '../auth/authenticated-user.js';
 import { getToday, getUtcOffsetMinutes } from '../common/dates.js';
-import type { DateRangeQueryDto } from '../common/dto/date-range-query.dto.js';
+import {
+  type DateRangeQueryDto,
+  resolveDateRange,
+} from '../common/dto/date-range-query.dto.js';
 import { AppConfig } from '../config/app-config.js';
 import { toLocationFix } from '../records/dto/save-record.dto.js';
 import type { TombstoneDto } from '../records/dto/tombstone.dto.js';
@@ -49,8 +52,9 @@ export class AttendanceService {
 
   async listAttendance(
     userId: string,
-    { from, to }: DateRangeQueryDto,
+    query: DateRangeQueryDto,
   ): Promise<AttendanceDto[]> {
+    const { from, to } = resolveDateRange(query, this.config.company.timeZone);
     const records = await this.attendance.find({
       where: { userId, date: Between(from, to) },
       order: { date: 'ASC' },

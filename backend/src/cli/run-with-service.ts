@@ -1,9 +1,10 @@
 import { Module, type Type } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
-import { DataSource, MigrationExecutor } from 'typeorm';
+import { DataSource } from 'typeorm';
 import { AssignmentsModule } from '../assignments/assignments.module.js';
 import { AppConfig } from '../config/app-config.js';
 import { loadAppConfig } from '../config/load-app-config.js';
+import { assertMigrated } from '../database/assert-migrated.js';
 import { DatabaseModule } from '../database/database.module.js';
 import { ExportsService } from '../exports/exports.service.js';
 import { ImportsService } from '../imports/imports.service.js';
@@ -39,14 +40,7 @@ export async function runWithService<Service, Result>(
     { logger: false, abortOnError: false },
   );
   try {
-    const pendingMigrations = await new MigrationExecutor(
-      app.get(DataSource),
-    ).getPendingMigrations();
-    if (pendingMigrations.length > 0) {
-      throw new Error(
-        'The database has pending migrations. Run the migrate command first',
-      );
-    }
+    await assertMigrated(app.get(DataSource));
     return await work(app.get(serviceClass));
   } finally {
     await app.close();

@@ -73,6 +73,10 @@ export class ImportReporter {
     return rows.filter((row) => !this.invalidRowNumbers.has(row.rowNumber));
   }
 
+  selectInvalidRows<R extends { rowNumber: number }>(rows: R[]): R[] {
+    return rows.filter((row) => this.invalidRowNumbers.has(row.rowNumber));
+  }
+
   getErrors(): RowErrorDto[] {
     return this.errors.toSorted((left, right) => left.row - right.row);
   }

@@ -21,7 +21,7 @@ import { isObject } from 'class-validator';
 import type { Request } from 'express';
 import { Public } from '../auth/auth.decorators.js';
 import { ValidationException } from '../common/errors/api.exception.js';
-import { validationPipe } from '../common/validation/validation.pipe.js';
+import { validateDto } from '../common/validation/validation.pipe.js';
 import { API_KEY_SECURITY_SCHEME, ApiKeyGuard } from './api-key.guard.js';
 import { ImportBodyDto } from './dto/import-body.dto.js';
 import { ImportOptionsDto } from './dto/import-options.dto.js';
@@ -56,10 +56,7 @@ function getSource(
 
 /** Unknown options are refused: a misspelt dryRun must not write. */
 async function parseOptions(fields: object): Promise<ImportOptionsDto> {
-  const options = (await validationPipe.transform(fields, {
-    type: 'query',
-    metatype: ImportOptionsDto,
-  })) as ImportOptionsDto;
+  const options = await validateDto(ImportOptionsDto, fields);
   const unknownNames = Object.keys(fields).filter(
     (name) => !Object.hasOwn(options, name),
   );

@@ -3,6 +3,7 @@ import { DataSource, type EntityManager } from 'typeorm';
 import { AssignmentsService } from '../assignments/assignments.service.js';
 import { ValidationException } from '../common/errors/api.exception.js';
 import { AppConfig } from '../config/app-config.js';
+import { lockImportedData } from '../masters/lock-imported-data.js';
 import { StoreSubmissionsService } from '../stores/store-submissions.service.js';
 import type { Columns, ParseContext, Row } from './columns/column.js';
 import { IMPORT_DEFINITIONS } from './definitions/import-definitions.js';
@@ -15,6 +16,7 @@ import type { ImportType } from './import-type.js';
 import { parseAsOf } from './parse-as-of.js';
 import { findReferenceIds } from './persistence/find-reference-ids.js';
 import type { ImportSource } from './readers/read-sheets.js';
+import { checkTotals } from './table/check-totals.js';
 import { findTable } from './table/find-table.js';
 import { parseRows } from './table/parse-rows.js';
 import { groupRowsByKey, removeDuplicates } from './table/remove-duplicates.js';
@@ -89,10 +91,7 @@ export class ImportsService {
     const queryRunner = this.dataSource.createQueryRunner();
     try {
       await queryRunner.startTransaction();
-      // One import at a time across instances and the CLI: each compares with what is stored.
-      await queryRunner.query(
-        `SELECT pg_advisory_xact_lock(hashtext('imports'))`,
-      );
+      await lockImportedData(queryRunner.manager);
       const result = await work(queryRunner.manager);
       if (shouldCommit) {
         await queryRunner.commitTransaction();
@@ -139,9 +138,22 @@ export class ImportsService {
       },
     };
 
-    const parsedRows = await parseRows(body, table.columns, context, reporter);
-    const rowsByKey = groupRowsByKey(parsedRows, definition);
+    const { rows, totalRow } = await parseRows(
+      body,
+      table.columns,
+      context,
+      reporter,
+    );
+    const rowsByKey = groupRowsByKey(rows, definition);
     const distinctRows = removeDuplicates(rowsByKey, definition, reporter);
+    const hasWrongTotal =
+      totalRow !== undefined &&
+      !checkTotals(
+        [...distinctRows, ...reporter.selectInvalidRows(rows)],
+        totalRow,
+        table.columns,
+        reporter,
+      );
     const validRows = await applyRowRules(
       distinctRows,
       definition,
@@ -150,8 +162,10 @@ export class ImportsService {
     );
 
     // A snapshot without one valid row is the wrong file, and would clear every record.
+    const isEmptySnapshot = options.snapshot && validRows.length === 0;
+    // A wrong total does not say which rows to skip.
     const canSkipRows =
-      options.skipInvalidRows && !(options.snapshot && validRows.length === 0);
+      options.skipInvalidRows && !isEmptySnapshot && !hasWrongTotal;
     const assertNoErrors = (): void => {
       if (reporter.invalidRowCount > 0 && !canSkipRows) {
         throw new InvalidRowsException(reporter.getErrors());

@@ -12,7 +12,7 @@ import { catchError, type Observable } from 'rxjs';
 import { ApiException } from '../common/errors/api.exception.js';
 import { ErrorCode } from '../common/errors/error-code.js';
 
-export const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
+const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
 const MAX_FIELD_COUNT = 50;
 const MAX_FIELD_BYTES = 16 * 1024;
 

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { Any, type EntityManager, IsNull } from 'typeorm';
 import { AssignmentsService } from '../assignments/assignments.service.js';
 import { publishEvent } from '../events/publish-event.js';
+import { lockImportedData } from '../masters/lock-imported-data.js';
 import { normalizeCode } from '../masters/normalize-code.js';
 import { Retailer, RetailerClass } from '../retailers/retailer.entity.js';
 import { Route } from '../routes/route.entity.js';
@@ -60,6 +61,8 @@ export class StoreSubmissionsService {
     submissionId: string,
     result: DmsResult,
   ): Promise<DmsResultOutcome> {
+    // The DMS may import the new retailer while this transaction creates it.
+    await lockImportedData(manager);
     const store = await manager.findOne(Store, {
       where: { submissionId, deletedAt: IsNull() },
       lock: { mode: 'for_no_key_update' },

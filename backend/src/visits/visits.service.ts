@@ -1,7 +1,10 @@
 import { HttpStatus, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import type { AuthenticatedUser } from '../auth/authenticated-user.js';
-import type { DateRangeQueryDto } from '../common/dto/date-range-query.dto.js';
+import {
+  type DateRangeQueryDto,
+  resolveDateRange,
+} from '../common/dto/date-range-query.dto.js';
 import {
   ApiException,
   requireApiException,
@@ -55,8 +58,9 @@ export class VisitsService {
 
   async listVisits(
     userId: string,
-    { from, to }: DateRangeQueryDto,
+    query: DateRangeQueryDto,
   ): Promise<VisitDto[]> {
+    const { from, to } = resolveDateRange(query, this.config.company.timeZone);
     const visits = await findVisits(this.dataSource.manager, userId, from, to);
     return visits.map(toVisitDto);
   }

@@ -15,7 +15,7 @@ import {
   postStore,
   putAttendance,
 } from '../support/record-requests.js';
-import { lockUsers } from '../support/user-lock.js';
+import { lockUsers } from '../support/locks.js';
 import { installRelease, runAdminCommand, ServerProcess } from './release.js';
 
 const CREDENTIALS = {
@@ -177,6 +177,6 @@ it('exits with 1 when the database has pending migrations', async () => {
   expect(await server.waitUntilExit()).toBe(1);
   expect(server.parseLogEntries().at(-1)).toMatchObject({
     message:
-      'The database has pending migrations; run "node dist/cli.js migrate"',
+      'The database has pending migrations. Run the migrate command first',
   });
 });

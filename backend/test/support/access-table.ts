@@ -1,8 +1,7 @@
+import { INTEGRATION_API_KEY } from './environment.js';
 import type { Fields } from './record-requests.js';
 import { TEAM_DATE, TEAM_MONTH, type TeamFixture } from './team-fixture.js';
 import { TEST_PASSWORD } from './users.js';
-
-export const INTEGRATION_API_KEY = 'test-integration-key';
 
 export type Role = 'supervisor' | 'manager';
 

@@ -9,12 +9,10 @@ import { Distributor } from '../../src/distributors/distributor.entity.js';
 import type { ImportOptionsDto } from '../../src/imports/dto/import-options.dto.js';
 import type { ImportType } from '../../src/imports/import-type.js';
 import type { Route } from '../../src/routes/route.entity.js';
-import type { Environment } from './environment.js';
+import { type Environment, INTEGRATION_API_KEY } from './environment.js';
 import { createDistributor, createRoute } from './territory.js';
 import { type TestServer, useTestServer } from './test-server.js';
 import { createManager, createSupervisor, type TestUser } from './users.js';
-
-export const INTEGRATION_API_KEY = 'test-integration-key-with-32-characters';
 
 /** A manager, and a supervisor with the distributors D-1042 and D-1057 and the route CHN-01. */
 export interface TestCompany {
@@ -68,7 +66,7 @@ async function createCompany(server: TestServer): Promise<TestCompany> {
 
 /** Runs a server whose database holds only a TestCompany at the start of each test. */
 export function useBackOffice(): BackOffice {
-  const server = useTestServer({ INTEGRATION_API_KEY });
+  const server = useTestServer();
   const company = {} as TestCompany;
   beforeEach(async () => {
     await deleteAllRows(server);

@@ -30,8 +30,7 @@ export async function createDatabase(templateUrl?: string): Promise<string> {
   return url.href;
 }
 
+/** No FORCE: a role that is not a superuser is refused it while autovacuum is in the database. */
 export async function dropDatabase(databaseUrl: string): Promise<void> {
-  await runStatement(
-    `DROP DATABASE ${getDatabaseName(databaseUrl)} WITH (FORCE)`,
-  );
+  await runStatement(`DROP DATABASE ${getDatabaseName(databaseUrl)}`);
 }

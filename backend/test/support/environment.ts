@@ -5,6 +5,8 @@ import { createDatabase, dropDatabase } from './databases.js';
 
 export type Environment = Record<string, string>;
 
+export const INTEGRATION_API_KEY = 'test-integration-key';
+
 /** A complete server configuration with a new database and photo directory. */
 export async function createEnvironment(
   templateDatabaseUrl?: string,
@@ -17,6 +19,7 @@ export async function createEnvironment(
     COMPANY_CURRENCY: 'INR',
     COMPANY_LOCALE: 'en-IN',
     COMPANY_WEEKLY_OFF_DAY: 'sunday',
+    INTEGRATION_API_KEY,
   };
 }
 

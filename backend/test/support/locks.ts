@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { expect } from 'vitest';
+import type { TestServer } from './test-server.js';
 
 export interface UserLock {
   waitUntilRequestBlocks: () => Promise<void>;
@@ -25,4 +26,17 @@ export async function lockUsers(databaseUrl: string): Promise<UserLock> {
     },
     release: () => client.end(),
   };
+}
+
+/** Waits until one connection to the server's database is waiting for a lock. */
+export async function waitUntilQueryBlocks({
+  database,
+}: TestServer): Promise<void> {
+  await expect
+    .poll(() =>
+      database.query(
+        `SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+      ),
+    )
+    .toHaveLength(1);
 }

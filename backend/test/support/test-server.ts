@@ -55,18 +55,15 @@ export async function startTestServer(
  * Runs one server, on its own clone of the migrated template, for the enclosing
  * file or suite. The returned object is populated before the first test.
  */
-export function useTestServer(
-  overrides: Environment | (() => Environment) = {},
-): TestServer {
+export function useTestServer(overrides: Environment = {}): TestServer {
   const server = {} as TestServer;
   let environment: Environment;
 
   beforeAll(async () => {
     environment = await createEnvironment(inject('templateDatabaseUrl'));
-    const variables = typeof overrides === 'function' ? overrides() : overrides;
     Object.assign(
       server,
-      await startTestServer({ ...environment, ...variables }),
+      await startTestServer({ ...environment, ...overrides }),
     );
   });
   afterAll(async () => {

@@ -1,10 +1,15 @@
-import { countDaysBetween, isBusinessDate } from '../dates.js';
+import {
+  addDays,
+  countDaysBetween,
+  getToday,
+  isBusinessDate,
+} from '../dates.js';
 import {
   BusinessDateField,
   Satisfies,
 } from '../validation/field.decorators.js';
 
-export const MAX_DATE_RANGE_DAYS = 732;
+const MAX_DATE_RANGE_DAYS = 732;
 
 /** For the `to` field of a DTO that also has `from`. */
 export function IsDateRangeEnd(): PropertyDecorator {
@@ -18,11 +23,24 @@ export function IsDateRangeEnd(): PropertyDecorator {
 }
 
 export class DateRangeQueryDto {
-  @BusinessDateField()
-  from: string;
+  /** Default: the start of the longest range that ends at `to`, or 366 days ago. */
+  @BusinessDateField({ optional: true })
+  from?: string;
 
-  /** Inclusive. The range spans at most 732 days. */
+  /** Inclusive. The range spans at most 732 days, which is also the default. */
   @IsDateRangeEnd()
-  @BusinessDateField()
-  to: string;
+  @BusinessDateField({ optional: true })
+  to?: string;
+}
+
+export function resolveDateRange(
+  query: DateRangeQueryDto,
+  timeZone: string,
+): { from: string; to: string } {
+  const from =
+    query.from ??
+    (query.to
+      ? addDays(query.to, 1 - MAX_DATE_RANGE_DAYS)
+      : addDays(getToday(timeZone), -MAX_DATE_RANGE_DAYS / 2));
+  return { from, to: query.to ?? addDays(from, MAX_DATE_RANGE_DAYS - 1) };
 }

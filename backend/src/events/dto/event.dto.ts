@@ -1,6 +1,6 @@
 import { ApiProperty } from '@nestjs/swagger';
 
-export const EVENT_TYPES = [
+const EVENT_TYPES = [
   'targets',
   'credit',
   'salesmen',

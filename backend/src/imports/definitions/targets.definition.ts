@@ -44,6 +44,12 @@ async function writeTargetRecords<R extends Row<typeof keyColumns>>(
     Distributor,
     rows.map((row) => row.distributorCode.id),
   );
+  const getFinishedMonthOwner =
+    await context.assignments.loadFinishedMonthOwners(
+      manager,
+      [...supervisorIds.keys()],
+      rows.map((row) => row.month),
+    );
   const spellings = await findCategorySpellings(
     manager,
     rows.map((row) => row.category),
@@ -67,7 +73,9 @@ async function writeTargetRecords<R extends Row<typeof keyColumns>>(
         month: row.month,
         categoryKey,
         category: spellings.get(categoryKey),
-        userId: supervisorIds.get(row.distributorCode.id),
+        userId:
+          getFinishedMonthOwner(row.distributorCode.id, row.month) ??
+          supervisorIds.get(row.distributorCode.id),
         ...getValues(row),
       };
     }),

@@ -9,7 +9,6 @@ import type {
 import { InvalidCellError } from '../import-errors.js';
 import type { ImportReporter } from '../import-reporter.js';
 import { type Cell, hasEncodingDamage, isEmptyCell } from '../readers/sheet.js';
-import { describeTotalMismatch } from './describe-total-mismatch.js';
 import type { TableColumn } from './find-table.js';
 import type { TableBody } from './select-data-rows.js';
 
@@ -46,6 +45,20 @@ function parseCell(
   return parse(cell);
 }
 
+/** A total row also holds labels, which are not errors. */
+function parseTotalCell(cell: Cell, parse: CellParser<unknown>): unknown {
+  try {
+    return isEmptyCell(cell) || PLACEHOLDER.test(String(cell))
+      ? undefined
+      : parse(cell);
+  } catch (error) {
+    if (error instanceof InvalidCellError) {
+      return undefined;
+    }
+    throw error;
+  }
+}
+
 /**
  * Converts the cells column by column and reports every invalid one. The
  * result includes invalid rows, without their invalid properties.
@@ -55,8 +68,11 @@ export async function parseRows(
   columns: TableColumn[],
   context: ParseContext,
   reporter: ImportReporter,
-): Promise<Row<Columns>[]> {
+): Promise<{ rows: Row<Columns>[]; totalRow?: Row<Columns> }> {
   const rows: Row<Columns>[] = dataRows.map(({ rowNumber }) => ({ rowNumber }));
+  const totalRow: Row<Columns> | undefined = grandTotalRow && {
+    rowNumber: grandTotalRow.rowNumber,
+  };
 
   for (const { name, header, index, column } of columns) {
     const cells = dataRows.map((row) =>
@@ -81,21 +97,11 @@ export async function parseRows(
       }
     });
 
-    if (grandTotalRow) {
-      const mismatch = describeTotalMismatch(
-        rows.map((row) => row[name]),
-        grandTotalRow.cells[index],
-        parse,
-      );
-      if (mismatch) {
-        reporter.addWarning(
-          `The column "${header}" ${mismatch}`,
-          grandTotalRow.rowNumber,
-        );
-      }
+    if (totalRow) {
+      totalRow[name] = parseTotalCell(grandTotalRow?.cells[index], parse);
     }
     // Lets the server answer other requests during a long import.
     await setImmediate();
   }
-  return rows;
+  return { rows, totalRow };
 }

@@ -19,6 +19,8 @@ export interface TableBody {
 }
 
 const TOTAL_LABEL = /^(?:grand|net|sub)?[ -]?totals?\W*$/i;
+const GRAND_TOTAL_LABEL = /^grand[ -]?totals?\W*$/i;
+const PLAIN_TOTAL_LABEL = /^(?:net[ -]?)?totals?\W*$/i;
 const GROUP_TOTAL_LABEL =
   /(?:^| )(?:sub-?)?totals?\W*$|^(?:grand )?totals? (?:for |of |rows|records|\()/i;
 // The lookahead spares place names, as in "Outlets in Thousand Lights".
@@ -32,6 +34,22 @@ function isTotalRow(cells: Cell[], keyIndexes: number[]): boolean {
       ? cells.some((cell) => GROUP_TOTAL_LABEL.test(String(cell)))
       : TOTAL_LABEL.test(String(cells[index])),
   );
+}
+
+/** A plain "Total" covers every row only as the file's one total, below the last data row. */
+function findGrandTotalRow(
+  totalRows: DataRow[],
+  lastDataRow: DataRow,
+): DataRow | undefined {
+  const isFinalTotal =
+    totalRows.length === 1 && totalRows[0].rowNumber > lastDataRow.rowNumber;
+  const isGrandTotalLabel = (text: string): boolean =>
+    GRAND_TOTAL_LABEL.test(text) ||
+    (isFinalTotal && PLAIN_TOTAL_LABEL.test(text));
+  const candidates = totalRows.filter(({ cells }) =>
+    cells.map(String).some(isGrandTotalLabel),
+  );
+  return candidates.length === 1 ? candidates[0] : undefined;
 }
 
 /** A title or units row such as "Rs. in lakhs" would make every amount wrong by its factor. */
@@ -121,8 +139,6 @@ export function selectDataRows(
   if (sheet.isDelimited) {
     rejectShiftedRows(rows, sheet.rows[headerIndex].length, reporter);
   }
-  const grandTotalRow = totalRows.find(
-    ({ cells }) => totalRows.length === 1 || /grand/i.test(cells.join()),
-  );
+  const grandTotalRow = findGrandTotalRow(totalRows, rows[rows.length - 1]);
   return { dataRows: rows, grandTotalRow };
 }

@@ -353,9 +353,10 @@ const injectedRtkApi = api
 export { injectedRtkApi as api };
 export type ListAttendanceApiResponse = /** status 200  */ AttendanceDto[];
 export type ListAttendanceApiArg = {
-  from: string;
-  /** Inclusive. The range spans at most 732 days. */
-  to: string;
+  /** Default: the start of the longest range that ends at `to`, or 366 days ago. */
+  from?: string;
+  /** Inclusive. The range spans at most 732 days, which is also the default. */
+  to?: string;
 };
 export type SaveAttendanceApiResponse = /** status 200  */ AttendanceDto;
 export type SaveAttendanceApiArg = {
@@ -517,9 +518,10 @@ export type GetTeamTargetsApiArg = {
 };
 export type ListVisitsApiResponse = /** status 200  */ VisitDto[];
 export type ListVisitsApiArg = {
-  from: string;
-  /** Inclusive. The range spans at most 732 days. */
-  to: string;
+  /** Default: the start of the longest range that ends at `to`, or 366 days ago. */
+  from?: string;
+  /** Inclusive. The range spans at most 732 days, which is also the default. */
+  to?: string;
 };
 export type SaveVisitsApiResponse = /** status 200  */ VisitResultDto[];
 export type SaveVisitsApiArg = {
