@@ -62,8 +62,14 @@ export async function createTemporaryDatabase(
 export async function dropTemporaryDatabase(
   databaseUrl: string,
 ): Promise<void> {
+  // Not DROP … WITH (FORCE): a role without superuser rights may not terminate an autovacuum worker.
+  await queryDatabase(
+    databaseUrl,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`,
+  );
   await queryDatabase(
     TEST_DATABASE_URL,
-    `DROP DATABASE ${getQuotedName(databaseUrl)} WITH (FORCE)`,
+    `DROP DATABASE ${getQuotedName(databaseUrl)}`,
   );
 }
