@@ -127,14 +127,11 @@ function BrowserMapView(props: MapViewProps): ReactElement {
   return (
     <View
       style={StyleSheet.absoluteFill}
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A screen below the top of the stack has no size in the browser.
-        if (layout.height > 0) {
-          setSize(layout);
-        }
-      }}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     >
-      {size && <StreetCanvas {...props} size={size} />}
+      {size !== null && size.height > 0 && (
+        <StreetCanvas {...props} size={size} />
+      )}
     </View>
   );
 }
@@ -165,7 +162,6 @@ const styles = {
     cursor: 'pointer',
   },
   userPosition: {
-    zIndex: 3,
     width: 12,
     height: 12,
     border: '3px solid #FFFFFF',

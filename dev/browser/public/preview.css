@@ -83,3 +83,12 @@
     white-space: pre-wrap;
   }
 }
+
+/*
+ * On the web, expo-router gives a covered screen `display: none`. Its rows then measure 0 high,
+ * and FlashList mounts all of them. On a phone a covered screen keeps its layout, as it does here.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
