@@ -47,7 +47,7 @@ test('a synced store is on its route and can be planned', async ({
   await app.getButton('Plan visit').click();
   await page
     .getByRole('dialog')
-    .getByRole('button', { name: 'Add visit' })
+    .getByRole('button', { name: 'Save visit' })
     .click();
 
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -1,6 +1,7 @@
 export const mapText = {
   pin: (name: string, description: string) => `Pin: ${name}, ${description}`,
-  cluster: (count: number) => `Group of ${count} shops`,
+  cluster: (count: number, visitedCount: number) =>
+    `Group of ${count} shops, ${visitedCount} visited`,
   sharedPositionTitle: (count: number) => `${count} shops at this spot`,
   showMyPosition: 'Show my position',
   showAll: 'Show all pins',

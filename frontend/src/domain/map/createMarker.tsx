@@ -9,19 +9,23 @@ function formatMemberCount(count: number): string {
   return count < 1000 ? String(count) : `${Math.floor(count / 1000)}k+`;
 }
 
+function countVisited(pins: readonly MapPin[]): number {
+  return pins.filter((pin) => pin.tone === 'success').length;
+}
+
 function getAppearance(
   { members }: Cluster<MapPin>,
   isSelected: boolean,
 ): PinMarkerProps {
   const { tone, label, icon } = members[0];
   if (members.length === 1) {
-    return { tone, label, icon, isSelected, isCluster: false };
+    return { tone, label, icon, isSelected, visitedShare: null };
   }
   return {
-    tone: members.every((pin) => pin.tone === tone) ? tone : 'brand',
+    tone: 'brand',
     label: formatMemberCount(members.length),
     isSelected,
-    isCluster: true,
+    visitedShare: countVisited(members) / members.length,
   };
 }
 
@@ -38,9 +42,10 @@ export function createMarker(
     key: `${firstPin.id}:${JSON.stringify(appearance)}`,
     lat,
     lng,
-    accessibleName: appearance.isCluster
-      ? mapText.cluster(members.length)
-      : mapText.pin(firstPin.name, firstPin.description),
+    accessibleName:
+      members.length > 1
+        ? mapText.cluster(members.length, countVisited(members))
+        : mapText.pin(firstPin.name, firstPin.description),
     isSelected,
     content: <PinMarker {...appearance} />,
     onPress,

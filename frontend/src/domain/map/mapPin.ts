@@ -7,6 +7,7 @@ export interface MapPin extends Coordinates {
   name: string;
   /** Says in words what `tone`, `label` and `icon` show. */
   description: string;
+  /** `success` means visited. */
   tone: Tone;
   /** One or two characters, such as a stop number. */
   label?: string;

@@ -3,14 +3,14 @@ import { AppText } from '../../components/AppText';
 import { LastUpdated } from '../../components/LastUpdated';
 import { SplitRow } from '../../components/SplitRow';
 import { territoryText } from '../../locales/territory';
-import type { Timestamp } from '../../utils/dates';
+import type { QueryResult } from '../../services/api/queryResult';
 import { useLocationState } from '../location/useCurrentLocation';
 
 /** Says what a list's distances are, or why it has none, and when it was last updated. */
 export function DistanceCaption({
-  updatedAt,
+  query,
 }: {
-  updatedAt: Timestamp | null;
+  query: QueryResult<unknown>;
 }): ReactElement {
   const { fix, isLocating } = useLocationState();
   const noFixText = isLocating ? territoryText.locating : territoryText.noFix;
@@ -19,7 +19,8 @@ export function DistanceCaption({
       <AppText variant="caption" color="secondary">
         {fix ? territoryText.straightLine : noFixText}
       </AppText>
-      <LastUpdated updatedAt={updatedAt} />
+      {/* After an error the banner above the list has the time. */}
+      {!query.error && <LastUpdated updatedAt={query.updatedAt} />}
     </SplitRow>
   );
 }

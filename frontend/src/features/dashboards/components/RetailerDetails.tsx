@@ -116,7 +116,7 @@ export function RetailerDetails({
       footer={
         <>
           <OlderHistoryStatus history={history} />
-          <DistanceCaption updatedAt={retailersQuery.updatedAt} />
+          <DistanceCaption query={retailersQuery} />
         </>
       }
       onRefresh={refresh}

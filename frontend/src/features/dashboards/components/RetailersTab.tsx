@@ -67,7 +67,7 @@ export function RetailersTab({
           : undefined
       }
     >
-      <DistanceCaption updatedAt={query.updatedAt} />
+      <DistanceCaption query={query} />
     </NearestFirstHeader>
   );
 

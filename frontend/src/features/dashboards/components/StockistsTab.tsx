@@ -58,7 +58,7 @@ export function StockistsTab({
                   formatCompactMoney(totalStockValue),
                 )}
               >
-                <DistanceCaption updatedAt={query.updatedAt} />
+                <DistanceCaption query={query} />
               </NearestFirstHeader>
             )
           }

@@ -126,11 +126,7 @@ export function RouteScreen(): ReactElement {
                 />
               )}
               header={header}
-              footer={
-                matches.length > 0 && (
-                  <DistanceCaption updatedAt={query.updatedAt} />
-                )
-              }
+              footer={matches.length > 0 && <DistanceCaption query={query} />}
               empty={
                 hasRetailers ? (
                   <NoMatchesState onClear={() => setSearchText('')} />

@@ -53,7 +53,7 @@ export function RoutesScreen(): ReactElement {
                 <NearestFirstHeader
                   countLabel={routeText.routeCount(matches.length)}
                 >
-                  <DistanceCaption updatedAt={query.updatedAt} />
+                  <DistanceCaption query={query} />
                 </NearestFirstHeader>
               )
             }

@@ -48,6 +48,7 @@ function createServerWithShopsAt(distancesKm: number[]) {
   const server = createServer();
   server.data.retailers = distancesKm.map((distanceKm, index) =>
     buildRetailer({
+      id: `shop-${index + 1}`,
       name: `Shop ${index + 1}`,
       routeId: 'guindy',
       ...getPositionAtDistance(distanceKm),
@@ -165,12 +166,25 @@ describe('Route', () => {
     ).toBeOnTheScreen();
   });
 
+  it('counts the visited shops of a cluster', async () => {
+    const server = createServerWithShopsAt([1, 1.1, 1.2, 9]);
+    server.addRecords('visit', [
+      buildVisit({ partyId: 'shop-2', status: 'done' }),
+    ]);
+
+    await renderApp('/routes/guindy', { server });
+
+    expect(
+      screen.getByLabelText('Group of 3 shops, 1 visited'),
+    ).toBeOnTheScreen();
+  });
+
   it('zooms in on a pressed cluster', async () => {
     await renderApp('/routes/guindy', {
       server: createServerWithShopsAt([1, 1.2, 9]),
     });
 
-    await pressButton('Group of 2 shops');
+    await pressButton(/^Group of 2 shops/);
 
     expect(screen.getAllByLabelText(/^Pin: Shop [12]/)).toHaveLength(2);
   });
@@ -180,7 +194,7 @@ describe('Route', () => {
       server: createServerWithShopsAt([1, 1]),
     });
 
-    await pressButton('Group of 2 shops');
+    await pressButton(/^Group of 2 shops/);
     await pressButton(/^Shop 2$/);
 
     expect(screen.getByLabelText('Navigate to Shop 2')).toBeOnTheScreen();
