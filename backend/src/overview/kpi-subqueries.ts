@@ -9,22 +9,12 @@ export const TARGET_KPI_SQL = `
   FROM targets
   WHERE user_id = member.id AND month = period.month`;
 
-const CURRENT_RETAILERS_SQL = `
-  SELECT retailers.id, retailers.last_order_at
-  FROM retailers
-  WHERE is_active
-    AND route_id = ANY (ARRAY(SELECT id FROM routes WHERE user_id = member.id AND is_active))`;
-
+// Also reads the outer rows `plan_adherence` and `retailers_billed`, so that visits and retailers are scanned once.
 export const COVERAGE_KPI_SQL = `
   SELECT
-    count(*) FILTER (WHERE retailer_id IN (
-      SELECT party_id
-      FROM visits
-      WHERE user_id = member.id
-        AND date BETWEEN period.first_date AND period.last_date
-        AND status = 'done'
-        AND deleted_at IS NULL
-    ))::integer AS numerator,
+    count(*) FILTER (
+      WHERE retailer_id IN (SELECT unnest(plan_adherence.visited_party_ids))
+    )::integer AS numerator,
     count(*)::integer AS denominator
   FROM unnest(coalesce(
     (
@@ -34,7 +24,7 @@ export const COVERAGE_KPI_SQL = `
       ORDER BY month
       LIMIT 1
     ),
-    ARRAY(SELECT id FROM (${CURRENT_RETAILERS_SQL}) AS current_retailers)
+    retailers_billed.current_retailer_ids
   )) AS retailer_id`;
 
 // The CASE is the working-day rule, limited to the days that count so far.
@@ -74,7 +64,8 @@ export const PLAN_ADHERENCE_KPI_SQL = `
       WHEN 'rescheduled' THEN date <= (
         coalesce(status_changed_at, received_at) AT TIME ZONE make_interval(mins => utc_offset_minutes)
       )::date
-    END)::integer AS denominator
+    END)::integer AS denominator,
+    array_agg(party_id) FILTER (WHERE status = 'done') AS visited_party_ids
   FROM visits
   WHERE user_id = member.id
     AND date BETWEEN period.first_date AND period.last_date
@@ -85,8 +76,11 @@ export const RETAILERS_BILLED_KPI_SQL = `
     count(*) FILTER (
       WHERE last_order_at >= period.first_date::timestamp AT TIME ZONE period.time_zone
     )::integer AS numerator,
-    count(*)::integer AS denominator
-  FROM (${CURRENT_RETAILERS_SQL}) AS current_retailers`;
+    count(*)::integer AS denominator,
+    array_agg(id) AS current_retailer_ids
+  FROM retailers
+  WHERE is_active
+    AND route_id = ANY (ARRAY(SELECT id FROM routes WHERE user_id = member.id AND is_active))`;
 
 export const PRODUCTIVE_CALLS_KPI_SQL = `
   SELECT coalesce(sum(productive_calls), 0) AS numerator, coalesce(sum(calls), 0) AS denominator

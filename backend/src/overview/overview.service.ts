@@ -55,10 +55,10 @@ const OVERVIEW_SQL = `
   FROM (${PERIOD_SQL}) AS period
   JOIN users AS member ON member.region = $7 OR member.manager_id = $9
   CROSS JOIN LATERAL (${TARGET_KPI_SQL}) AS target
-  CROSS JOIN LATERAL (${COVERAGE_KPI_SQL}) AS coverage
   CROSS JOIN LATERAL (${ATTENDANCE_KPI_SQL}) AS attendance
   CROSS JOIN LATERAL (${PLAN_ADHERENCE_KPI_SQL}) AS plan_adherence
   CROSS JOIN LATERAL (${RETAILERS_BILLED_KPI_SQL}) AS retailers_billed
+  CROSS JOIN LATERAL (${COVERAGE_KPI_SQL}) AS coverage
   CROSS JOIN LATERAL (${PRODUCTIVE_CALLS_KPI_SQL}) AS productive_calls
   JOIN LATERAL (
     VALUES
