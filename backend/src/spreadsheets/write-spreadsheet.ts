@@ -81,10 +81,13 @@ async function writeXlsx(
   const worksheet = workbook.addWorksheet('Beatbook', {
     views: [{ state: 'frozen', ySplit: 1 }],
   });
-  worksheet.columns = columns.map(({ header, type }) => ({
+  worksheet.columns = columns.map(({ header }) => ({
     header,
     width: COLUMN_WIDTH,
-    style: type && { numFmt: NUMBER_FORMATS[type] },
+  }));
+  // ExcelJS caches a style by object identity, but gives each cell its own copy of a column's style.
+  const styles = columns.map(({ type }) => ({
+    numFmt: type && NUMBER_FORMATS[type],
   }));
   worksheet.getRow(1).font = { bold: true };
 
@@ -99,6 +102,9 @@ async function writeXlsx(
             `A workbook holds at most ${MAX_SHEET_HEIGHT} rows. Write a .csv file, or use a shorter period`,
           );
         }
+        row.eachCell({ includeEmpty: true }, (cell, columnNumber) => {
+          cell.style = styles[columnNumber - 1];
+        });
         row.commit();
       }
     }
