@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { Between, Repository } from 'typeorm';
+import { Repository } from 'typeorm';
 import type { AuthenticatedUser } from '../auth/authenticated-user.js';
 import { getToday, getUtcOffsetMinutes } from '../common/dates.js';
 import {
@@ -8,6 +8,7 @@ import {
   resolveDateRange,
 } from '../common/dto/date-range-query.dto.js';
 import { AppConfig } from '../config/app-config.js';
+import { defineQuery, selectProperties } from '../database/define-query.js';
 import { toLocationFix } from '../records/dto/save-record.dto.js';
 import type { TombstoneDto } from '../records/dto/tombstone.dto.js';
 import { notifyManager } from '../records/notify-manager.js';
@@ -28,6 +29,15 @@ const writer = new RecordWriter<Attendance, AttendanceContent>({
   initialValues: {},
   toDto: toAttendanceDto,
 });
+
+const findAttendance = defineQuery<
+  Attendance,
+  [userId: string, from: string, to: string]
+>((manager) =>
+  selectProperties(manager, Attendance, 'attendance')
+    .where('attendance.userId = $1 AND attendance.date BETWEEN $2 AND $3')
+    .orderBy('attendance.date'),
+);
 
 function toContent(date: string, dto: SaveAttendanceDto): AttendanceContent {
   const { status, markedAt } = dto;
@@ -55,10 +65,12 @@ export class AttendanceService {
     query: DateRangeQueryDto,
   ): Promise<AttendanceDto[]> {
     const { from, to } = resolveDateRange(query, this.config.company.timeZone);
-    const records = await this.attendance.find({
-      where: { userId, date: Between(from, to) },
-      order: { date: 'ASC' },
-    });
+    const records = await findAttendance(
+      this.attendance.manager,
+      userId,
+      from,
+      to,
+    );
     return records.map(toAttendanceDto);
   }
 
