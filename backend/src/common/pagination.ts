@@ -1,6 +1,6 @@
 import { isCaptureTime } from './dates.js';
 import { ValidationException } from './errors/api.exception.js';
-import { isUuid } from './validation/field.decorators.js';
+import { isUuid } from './validation/is-uuid.js';
 
 /** A row's position in a list ordered by `(time, id)`. The time column must have millisecond precision. */
 export interface PagePosition {

@@ -10,7 +10,7 @@ import {
 } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { isUuid } from '../common/validation/field.decorators.js';
+import { isUuid } from '../common/validation/is-uuid.js';
 import { AppConfig } from '../config/app-config.js';
 import { ConfigError } from '../config/load-app-config.js';
 import type { ProcessedPhoto } from './process-photo.js';

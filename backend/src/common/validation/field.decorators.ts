@@ -9,12 +9,12 @@ import {
   IsBoolean,
   isDefined,
   IsEnum,
-  isUUID,
   Matches,
   ValidateBy,
   ValidateIf,
 } from 'class-validator';
 import { isBusinessDate, isCaptureTime } from '../dates.js';
+import { isUuid } from './is-uuid.js';
 
 export interface FieldOptions {
   /** The field may be omitted. */
@@ -66,10 +66,6 @@ function Field(
     ),
     ...decorators,
   );
-}
-
-export function isUuid(value: unknown): value is string {
-  return isUUID(value, 'loose');
 }
 
 /** Lowercased, so that it compares equal to the id that PostgreSQL returns. */

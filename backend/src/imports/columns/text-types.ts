@@ -84,12 +84,16 @@ export function createReferenceType(
   return {
     getKey: ({ id }) => id,
     async createParser({ cells, findIds }) {
-      const keys = [...new Set(cells)].flatMap((cell) =>
-        isEmptyCell(cell) ? [] : toKey(cell),
+      // A column repeats few distinct cells, so each is normalised once.
+      const distinctCells = [...new Set(cells)].flatMap((cell) =>
+        isEmptyCell(cell) ? [] : cell,
       );
-      const idsByKey = await findIds(type, keys);
+      const idsByKey = await findIds(type, distinctCells.map(toKey));
+      const idsByCell = new Map(
+        distinctCells.map((cell) => [cell, idsByKey.get(toKey(cell))]),
+      );
       return (cell) => {
-        const id = idsByKey.get(toKey(cell));
+        const id = idsByCell.get(cell);
         if (!id) {
           throw new InvalidCellError(UNKNOWN_REFERENCE_CAUSES[type]);
         }

@@ -1,5 +1,5 @@
 import { Any, type EntityManager } from 'typeorm';
-import { isUuid } from '../../common/validation/field.decorators.js';
+import { isUuid } from '../../common/validation/is-uuid.js';
 import { Distributor } from '../../distributors/distributor.entity.js';
 import type { MasterRecord } from '../../masters/master-record.entity.js';
 import { Route } from '../../routes/route.entity.js';

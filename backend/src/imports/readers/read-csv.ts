@@ -46,7 +46,6 @@ export function readCsv(content: Buffer, scoreHeader: HeaderScorer): Sheet {
     // Fast mode splits the whole text before it applies `preview`.
     fastMode: false,
     preview: MAX_SHEET_HEIGHT + 2,
-    transform: cleanText,
   });
 
   // Empty rows count here: a spreadsheet can save a full sheet of them, and a final line end adds one.
@@ -61,5 +60,6 @@ export function readCsv(content: Buffer, scoreHeader: HeaderScorer): Sheet {
       `Row ${(quoteError.row ?? 0) + 1} has an unbalanced quotation mark, so the rows after it cannot be read`,
     );
   }
-  return { name: 'CSV', rows: data, firstRowNumber: 1, isDelimited: true };
+  const rows = data.map((cells) => cells.map(cleanText));
+  return { name: 'CSV', rows, firstRowNumber: 1, isDelimited: true };
 }
