@@ -8,7 +8,7 @@ const NO_TEAM = { body: [], title: 'No supervisors yet' };
 async function openManagerScreen(
   app: AppDriver,
   url: string,
-  rowTestId: string,
+  rowTestId: string | RegExp,
 ): Promise<void> {
   await app.signIn('manager');
   await app.openScreen(url);
@@ -16,7 +16,7 @@ async function openManagerScreen(
 }
 
 const openFeed = (app: AppDriver): Promise<void> =>
-  openManagerScreen(app, '/team-feed', 'feed-insight');
+  openManagerScreen(app, '/team-feed', /^feed-/);
 const openAttendance = (app: AppDriver): Promise<void> =>
   openManagerScreen(app, '/team/attendance', 'attendance-row');
 

@@ -27,7 +27,6 @@ export function CategoryChart({
   categories: readonly CategoryTargetDto[];
 }): ReactElement {
   const scaleMaxValue = Math.max(
-    1,
     ...categories.flatMap(({ targetValue, achievedValue }) => [
       targetValue,
       achievedValue,
@@ -63,10 +62,8 @@ function CategoryBar({
   const { category, targetValue, achievedValue } = values;
   const percent = calculateAchievementPercent(values);
   const tone = getAchievementTone(percent);
-  const fullWidthValue = Math.min(
-    scaleMaxValue,
-    Math.max(targetValue, achievedValue, 1) / MIN_BAR_SHARE,
-  );
+  const barValue = Math.max(targetValue, achievedValue);
+  const fullWidthValue = Math.min(scaleMaxValue, barValue / MIN_BAR_SHARE);
   const toLength = (value: number): string =>
     `${((Math.max(value, 0) / fullWidthValue) * 100).toFixed(2)}%`;
   const label =
@@ -105,20 +102,22 @@ function CategoryBar({
           </AppText>
         </View>
       </SplitRow>
-      <Svg width="100%" height={BAR_HEIGHT}>
-        <Rect
-          width={toLength(targetValue)}
-          height={BAR_HEIGHT}
-          rx={BAR_RADIUS}
-          fill={colors.track}
-        />
-        <Rect
-          width={toLength(achievedValue)}
-          height={BAR_HEIGHT}
-          rx={BAR_RADIUS}
-          fill={tones[tone].fill}
-        />
-      </Svg>
+      {barValue > 0 && (
+        <Svg width="100%" height={BAR_HEIGHT}>
+          <Rect
+            width={toLength(targetValue)}
+            height={BAR_HEIGHT}
+            rx={BAR_RADIUS}
+            fill={colors.track}
+          />
+          <Rect
+            width={toLength(achievedValue)}
+            height={BAR_HEIGHT}
+            rx={BAR_RADIUS}
+            fill={tones[tone].fill}
+          />
+        </Svg>
+      )}
     </View>
   );
 }

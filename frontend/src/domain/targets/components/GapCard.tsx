@@ -21,34 +21,28 @@ interface GapCardProps {
   progress: TargetProgress;
 }
 
-/** One distributor's gap, daily rates and projection. A zero target has no gap, so its sales are shown instead. */
+/** One distributor's gap, daily rates and projection. Without a gap, its sales are the headline. */
 export function GapCard({ month, progress }: GapCardProps): ReactElement {
   const { formatMoney } = useMoney();
   const { targetValue, achievedValue, percent, gap, pace } = progress;
   const monthName = formatDate(month, 'longMonth');
+  const hasGap = gap !== null && gap > 0;
 
-  if (gap === null) {
-    return (
-      <Card>
-        <TargetCardHeader
-          title={text.salesTitle(monthName)}
-          percent={percent}
-        />
-        <AppText variant="display">{formatMoney(achievedValue)}</AppText>
-        <AppText variant="caption" color="secondary">
-          {text.noTarget}
-        </AppText>
-      </Card>
-    );
-  }
   return (
     <Card>
-      <TargetCardHeader title={text.gapTitle(monthName)} percent={percent} />
-      <AppText variant="display">{formatMoney(gap)}</AppText>
+      <TargetCardHeader
+        title={hasGap ? text.gapTitle(monthName) : text.salesTitle(monthName)}
+        percent={percent}
+      />
+      <AppText variant="display">
+        {formatMoney(hasGap ? gap : achievedValue)}
+      </AppText>
       <AchievementBar progress={progress} />
       <SplitRow>
         <AppText variant="caption" color="secondary">
-          {text.sold(formatMoney(achievedValue), formatMoney(targetValue))}
+          {gap === null
+            ? text.noTarget
+            : text.sold(formatMoney(achievedValue), formatMoney(targetValue))}
         </AppText>
         {pace && (
           <AppText variant="caption" color="secondary">

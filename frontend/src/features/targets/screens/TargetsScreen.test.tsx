@@ -197,6 +197,18 @@ describe('Distributor', () => {
     ).toBeOnTheScreen();
   });
 
+  it.each([0, 900000])(
+    'leads with the sales when a target of %d leaves no gap',
+    async (targetValue) => {
+      await renderApp('/targets/Kaveri', {
+        server: createServer([{ ...KAVERI, targetValue }]),
+      });
+
+      expect(screen.getByText('January sales')).toBeOnTheScreen();
+      expect(screen.getByText('₹9,36,000')).toBeOnTheScreen();
+    },
+  );
+
   it('labels each category bar with its exact values', async () => {
     await renderApp('/targets/Kaveri', { server: createServer([KAVERI]) });
 

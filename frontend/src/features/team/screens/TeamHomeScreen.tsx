@@ -37,7 +37,10 @@ export function TeamHomeScreen(): ReactElement {
       {teamQuery.data && <StaleBanner query={teamQuery} />}
       {teamQuery.isLoading && <SkeletonCard />}
       {totals.memberCount > 0 && (
-        <TeamTotalsCard totals={totals} updatedAt={teamQuery.updatedAt} />
+        <TeamTotalsCard
+          totals={totals}
+          updatedAt={teamQuery.error ? null : teamQuery.updatedAt}
+        />
       )}
       <TeamTiles
         outOfStockCount={totals.outOfStockCount}
