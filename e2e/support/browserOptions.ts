@@ -24,7 +24,7 @@ function findChromium(): string {
 
 export const LAUNCH_OPTIONS: LaunchOptions = {
   executablePath: String(process.env.CHROMIUM_PATH ?? findChromium()),
-  args: ['--disable-gpu', '--disable-quic'],
+  args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
 };
 
 export const PHONE_OPTIONS = {
