@@ -23,6 +23,8 @@ const DATE_PATTERNS = {
   weekdayDayMonth: 'EEE, d MMM',
   /** Thu, 21 January */
   weekdayDayLongMonth: 'EEE, d MMMM',
+  /** Jan */
+  month: 'MMM',
   /** January */
   longMonth: 'MMMM',
   /** Jan 2027 */
