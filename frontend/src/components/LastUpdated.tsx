@@ -2,17 +2,18 @@ import type { ReactElement } from 'react';
 
 import { useToday } from '../domain/clock/useToday';
 import { commonText } from '../locales/common';
+import type { QueryResult } from '../services/api/queryResult';
 import { formatDateTime } from '../utils/dateFormat';
-import type { Timestamp } from '../utils/dates';
 import { AppText } from './AppText';
 
+/** Renders nothing while `query` has an error, because StaleBanner then shows the time. */
 export function LastUpdated({
-  updatedAt,
+  query: { error, updatedAt },
 }: {
-  updatedAt: Timestamp | null;
+  query: QueryResult<unknown>;
 }): ReactElement | null {
   const today = useToday();
-  if (updatedAt === null) {
+  if (error || updatedAt === null) {
     return null;
   }
   return (

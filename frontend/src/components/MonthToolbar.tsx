@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { QueryResult } from '../services/api/queryResult';
 import { spacing } from '../theme/metrics';
-import type { Timestamp } from '../utils/dates';
 import { AppText } from './AppText';
 import { LastUpdated } from './LastUpdated';
 import { MonthPicker } from './MonthPicker';
@@ -9,12 +9,12 @@ import { MonthPicker } from './MonthPicker';
 interface MonthToolbarProps extends ComponentProps<typeof MonthPicker> {
   /** Whose figures the screen shows. */
   subject: string;
-  updatedAt: Timestamp | null;
+  query: QueryResult<unknown>;
 }
 
 export function MonthToolbar({
   subject,
-  updatedAt,
+  query,
   ...pickerProps
 }: MonthToolbarProps): ReactElement {
   return (
@@ -23,7 +23,7 @@ export function MonthToolbar({
         <AppText variant="bodyStrong" numberOfLines={1}>
           {subject}
         </AppText>
-        <LastUpdated updatedAt={updatedAt} />
+        <LastUpdated query={query} />
       </View>
       <MonthPicker {...pickerProps} />
     </View>

@@ -19,8 +19,7 @@ export function DistanceCaption({
       <AppText variant="caption" color="secondary">
         {fix ? territoryText.straightLine : noFixText}
       </AppText>
-      {/* After an error the banner above the list has the time. */}
-      {!query.error && <LastUpdated updatedAt={query.updatedAt} />}
+      <LastUpdated query={query} />
     </SplitRow>
   );
 }

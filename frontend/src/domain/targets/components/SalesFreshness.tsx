@@ -4,6 +4,7 @@ import { LastUpdated } from '../../../components/LastUpdated';
 import { Notice } from '../../../components/Notice';
 import { SplitRow } from '../../../components/SplitRow';
 import { targetText } from '../../../locales/targets';
+import type { QueryResult } from '../../../services/api/queryResult';
 import { formatDate, formatDateTime } from '../../../utils/dateFormat';
 import type { BusinessDate, Timestamp } from '../../../utils/dates';
 import { useToday } from '../../clock/useToday';
@@ -11,14 +12,14 @@ import { areSalesDelayed } from '../targetSummary';
 
 interface SalesFreshnessProps {
   achievedAsOf: Timestamp | null;
-  updatedAt: Timestamp | null;
+  query: QueryResult<unknown>;
   paceDates: readonly BusinessDate[];
 }
 
 /** Two different times: the one the sales figures describe, and when the phone last fetched them. */
 export function SalesFreshness({
   achievedAsOf,
-  updatedAt,
+  query,
   paceDates,
 }: SalesFreshnessProps): ReactElement {
   const today = useToday();
@@ -30,7 +31,7 @@ export function SalesFreshness({
             ? targetText.noSalesFigures
             : targetText.salesAsOf(formatDateTime(achievedAsOf, today))}
         </AppText>
-        <LastUpdated updatedAt={updatedAt} />
+        <LastUpdated query={query} />
       </SplitRow>
       {achievedAsOf !== null &&
         areSalesDelayed(achievedAsOf, paceDates, today) && (

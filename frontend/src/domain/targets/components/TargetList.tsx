@@ -57,7 +57,7 @@ export function TargetList({
                 />
                 <SalesFreshness
                   achievedAsOf={total.achievedAsOf}
-                  updatedAt={query.updatedAt}
+                  query={query}
                   paceDates={paceDates}
                 />
               </>

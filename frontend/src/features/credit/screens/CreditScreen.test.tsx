@@ -128,9 +128,9 @@ describe('Credit', () => {
 
     await app.restartApp('/credit');
 
-    expect(
-      screen.getByText('Offline · last updated 11:20 am'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText(/last updated/i)).toHaveTextContent(
+      'Offline · last updated 11:20 am',
+    );
     expect(screen.getByText('−₹10,000')).toBeOnTheScreen();
   });
 

@@ -69,7 +69,7 @@ export function CreditScreen(): ReactElement {
                       distributors.length,
                     )}
                   </AppText>
-                  <LastUpdated updatedAt={query.updatedAt} />
+                  <LastUpdated query={query} />
                 </SplitRow>
               }
               footer={

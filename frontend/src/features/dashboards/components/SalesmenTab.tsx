@@ -46,7 +46,7 @@ export function SalesmenTab({
           isSelected={isInactive}
           onPress={() => filters.updateFilter({ isInactive: !isInactive })}
         />
-        <LastUpdated updatedAt={query.updatedAt} />
+        <LastUpdated query={query} />
       </SplitRow>
     </>
   );

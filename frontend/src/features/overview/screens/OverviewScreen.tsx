@@ -36,7 +36,7 @@ export function OverviewScreen(): ReactElement {
       toolbar={
         <MonthToolbar
           subject={query.data?.regionName ?? user.region}
-          updatedAt={query.updatedAt}
+          query={query}
           month={month}
           onChange={setMonth}
           maxMonth={currentMonth}

@@ -70,7 +70,7 @@ export function StoresScreen(): ReactElement {
               matches.length > 0 && (
                 <SplitRow>
                   <SectionLabel label={storeText.count(matches.length)} />
-                  {!query.error && <LastUpdated updatedAt={query.updatedAt} />}
+                  <LastUpdated query={query} />
                 </SplitRow>
               )
             }

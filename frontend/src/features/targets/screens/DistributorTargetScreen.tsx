@@ -66,7 +66,7 @@ export function DistributorTargetScreen(): ReactElement {
               )}
               <SalesFreshness
                 achievedAsOf={progress.achievedAsOf}
-                updatedAt={summaryQuery.updatedAt}
+                query={summaryQuery}
                 paceDates={paceDates}
               />
             </ScrollBody>

@@ -37,7 +37,7 @@ export function FeedList({ query, empty }: FeedListProps): ReactElement {
                 'weekdayDayMonth',
               )}
             />
-            {index === 0 && <LastUpdated updatedAt={query.updatedAt} />}
+            {index === 0 && <LastUpdated query={query} />}
           </SplitRow>
         );
       case 'insight':

@@ -83,7 +83,7 @@ export function MemberDayTab({
         <QuerySection query={visitsQuery}>
           {(visits) => <MemberVisitList visits={visits} />}
         </QuerySection>
-        <LastUpdated updatedAt={screenQuery.updatedAt} />
+        <LastUpdated query={screenQuery} />
       </ScrollBody>
     );
   }

@@ -5,17 +5,17 @@ import { FigureRow } from '../../../components/FigureRow';
 import { LastUpdated } from '../../../components/LastUpdated';
 import { SplitRow } from '../../../components/SplitRow';
 import { teamText } from '../../../locales/team';
-import type { Timestamp } from '../../../utils/dates';
+import type { QueryResult } from '../../../services/api/queryResult';
 import type { TeamTotals } from '../lib/teamDay';
 
 interface TeamTotalsCardProps {
   totals: TeamTotals;
-  updatedAt: Timestamp | null;
+  query: QueryResult<unknown>;
 }
 
 export function TeamTotalsCard({
   totals,
-  updatedAt,
+  query,
 }: TeamTotalsCardProps): ReactElement {
   const text = teamText.home;
   return (
@@ -24,7 +24,7 @@ export function TeamTotalsCard({
         <AppText role="heading" variant="overline" color="secondary">
           {text.title}
         </AppText>
-        <LastUpdated updatedAt={updatedAt} />
+        <LastUpdated query={query} />
       </SplitRow>
       <FigureRow
         size="large"

@@ -31,7 +31,7 @@ export function TeamAttendanceScreen(): ReactElement {
       toolbar={
         <MonthToolbar
           subject={teamText.attendance.subject}
-          updatedAt={query.updatedAt}
+          query={query}
           month={month}
           onChange={setMonth}
           maxMonth={getMonth(getLastPlannableDate(today))}

@@ -37,10 +37,7 @@ export function TeamHomeScreen(): ReactElement {
       {teamQuery.data && <StaleBanner query={teamQuery} />}
       {teamQuery.isLoading && <SkeletonCard />}
       {totals.memberCount > 0 && (
-        <TeamTotalsCard
-          totals={totals}
-          updatedAt={teamQuery.error ? null : teamQuery.updatedAt}
-        />
+        <TeamTotalsCard totals={totals} query={teamQuery} />
       )}
       <TeamTiles
         outOfStockCount={totals.outOfStockCount}
