@@ -2,6 +2,7 @@ import type {
   VisitChangeDto,
   VisitResultDto,
 } from '../../../frontend/src/services/api/generatedApi';
+import { splitIntoBatches } from '../../../frontend/src/utils/batches';
 import { NAMED_RETAILERS } from '../company/namedRetailers';
 import { getCyclicItem } from '../getCyclicItem';
 import {
@@ -98,9 +99,9 @@ export async function saveVisits(
   { sendRequest }: FieldSession,
   visits: VisitChangeDto[],
 ): Promise<void> {
-  for (let start = 0; start < visits.length; start += BATCH_SIZE) {
+  for (const batch of splitIntoBatches(visits, BATCH_SIZE)) {
     const results = await sendRequest<VisitResultDto[]>('PUT', '/visits', {
-      visits: visits.slice(start, start + BATCH_SIZE),
+      visits: batch,
     });
     const refusal = results.find(({ error }) => error);
     if (refusal) {
