@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { Attendance } from '../src/attendance/attendance.entity.js';
 import { Insight } from '../src/insights/insight.entity.js';
 import type { SyncedRecord } from '../src/records/synced-record.entity.js';
@@ -48,7 +48,7 @@ describe.each(
   const { access, getInput, otherTeamStatus = 200 } = row;
   let team: TeamFixture;
 
-  beforeEach(async () => {
+  beforeAll(async () => {
     team = await createTeamFixture(server);
   });
 
@@ -59,7 +59,15 @@ describe.each(
   }
 
   it('succeeds for its intended caller', async () => {
-    const { status } = await sendRequest(getOwnerHeaders(row, team));
+    // A separate fixture, because this request may change its records.
+    const ownTeam = await createTeamFixture(server);
+
+    const { status } = await callOperation(
+      server,
+      operation,
+      getInput?.(ownTeam) ?? {},
+      getOwnerHeaders(row, ownTeam),
+    );
 
     expect(status).toBeOneOf([200, 204]);
   });

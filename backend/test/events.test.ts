@@ -6,7 +6,10 @@ import { HEARTBEAT_INTERVAL_MS } from '../src/events/events.service.js';
 import { LISTENER_APPLICATION_NAME } from '../src/events/notification-listener.js';
 import { publishEvent } from '../src/events/publish-event.js';
 import { StoreSubmissionsService } from '../src/stores/store-submissions.service.js';
-import { openEventStream } from './support/event-stream.js';
+import {
+  openEventStream,
+  type TestEventStream,
+} from './support/event-stream.js';
 import { postInsight, putAttendance } from './support/record-requests.js';
 import { createStoreClient } from './support/stores.js';
 import {
@@ -161,20 +164,40 @@ describe('heartbeat', () => {
 });
 
 describe('a lost LISTEN connection', () => {
-  it('closes open streams, and delivers to the streams that reconnect', async () => {
-    const stream = await openEventStream(server, user.token);
-
+  async function terminateListener(): Promise<void> {
     await server.database.query(
       'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND application_name = $1',
       [LISTENER_APPLICATION_NAME],
     );
+  }
+
+  /** GET /events returns 503 until the listener has reconnected. */
+  function waitForEventStream(): Promise<TestEventStream> {
+    return vi.waitUntil(
+      async () => {
+        const stream = await openEventStream(server, user.token);
+        return stream.status === 200 && stream;
+      },
+      { timeout: 15_000 },
+    );
+  }
+
+  it('closes the open streams', async () => {
+    const stream = await waitForEventStream();
+
+    await terminateListener();
+
     await expect.poll(() => stream.isClosed).toBe(true);
-    let newStream = stream;
-    await expect
-      .poll(async () => (newStream = await openEventStream(server, user.token)))
-      .toMatchObject({ status: 200 });
+  });
+
+  it('is reopened and delivers to a new stream', async () => {
+    const oldStream = await waitForEventStream();
+    await terminateListener();
+    await expect.poll(() => oldStream.isClosed).toBe(true);
+    const stream = await waitForEventStream();
+
     await publishEvent(server.database, [user.id], { type: 'targets' });
 
-    await expect.poll(() => newStream.events).toEqual([{ type: 'targets' }]);
+    await expect.poll(() => stream.events).toEqual([{ type: 'targets' }]);
   });
 });

@@ -37,11 +37,12 @@ const BALANCES = [
   { distributorCode: 'D-1057', outstanding: 200 },
 ];
 
-const createActivitySalesman = () =>
-  createSalesman(server, {
+async function createActivitySalesman(): Promise<void> {
+  await createSalesman(server, {
     code: 'SM-1',
     distributorId: company.distributor.id,
   });
+}
 
 async function getOrderStatuses(): Promise<string[]> {
   const orders = await server.database.find(Order, {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { ACCESS_TABLE, getOwnerHeaders } from './support/access-table.js';
 import {
   callOperation,
@@ -58,7 +58,7 @@ describe.each(
   const fields = getInputSchemas(operation);
   let team: TeamFixture;
 
-  beforeEach(async () => {
+  beforeAll(async () => {
     team = await createTeamFixture(server);
   });
 

@@ -154,13 +154,20 @@ describe('PUT /auth/password', () => {
     expect(response.status).toBe(expectedStatus);
   });
 
-  it('ends every session but the calling one', async () => {
+  it('keeps the calling session', async () => {
+    const user = await createSupervisor(server);
+
+    await changePassword(user).expect(200);
+
+    expect(await getDataCallStatus(user.http)).toBe(200);
+  });
+
+  it('ends the other sessions', async () => {
     const user = await createSupervisor(server);
     const secondPhone = await signInOnSecondPhone(user);
 
     await changePassword(user).expect(200);
 
-    expect(await getDataCallStatus(user.http)).toBe(200);
     expect(await getDataCallStatus(secondPhone)).toBe(401);
   });
 
@@ -190,12 +197,19 @@ describe('temporary password', () => {
     });
   });
 
-  it('stops blocking once it is changed', async () => {
+  it('clears mustChangePassword once it is changed', async () => {
     const user = await createSupervisor(server, { mustChangePassword: true });
 
     const { body } = await changePassword(user);
 
     expect(body.user.mustChangePassword).toBe(false);
+  });
+
+  it('allows data calls once it is changed', async () => {
+    const user = await createSupervisor(server, { mustChangePassword: true });
+
+    await changePassword(user).expect(200);
+
     expect(await getDataCallStatus(user.http)).toBe(200);
   });
 });

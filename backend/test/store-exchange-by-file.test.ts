@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { Store } from '../src/stores/store.entity.js';
 import {
   createTemporaryPath,
   runAdminCommand,
@@ -15,10 +14,7 @@ let submissionId: string;
 
 beforeEach(async () => {
   client = await createStoreClient(server);
-  await client.saveStore();
-  ({ submissionId } = await server.database.findOneByOrFail(Store, {
-    id: client.id,
-  }));
+  ({ submissionId } = await client.saveStore());
 });
 
 async function exportPendingStores(fileName = 'stores.csv', variables = {}) {

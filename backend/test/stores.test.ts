@@ -60,7 +60,7 @@ describe('POST /stores', () => {
     expect(await fetchJson(client.user, '/stores')).toEqual([]);
   });
 
-  it('keeps the submissionId and its single job through an edit', async () => {
+  it('keeps the submissionId through an edit', async () => {
     const { submissionId } = await client.saveStore();
 
     const store = await client.saveStore({
@@ -73,6 +73,13 @@ describe('POST /stores', () => {
       revision: 2,
       submissionId,
     });
+  });
+
+  it('keeps one forwarding job through an edit', async () => {
+    const { submissionId } = await client.saveStore();
+
+    await client.saveStore({ baseRevision: 1, name: 'Anand Stores' });
+
     expect(await countForwardingJobs(server, submissionId)).toBe(1);
   });
 

@@ -92,7 +92,7 @@ export class SessionsService {
     return this.issueToken(userId, id, expiresAt);
   }
 
-  /** Earlier tokens stay valid until their own expiry, so a lost response signs nobody out. */
+  /** Earlier tokens stay valid until their own expiry, so a lost response does not end the session. */
   async extendSession({
     id,
     sessionId,

@@ -24,7 +24,7 @@ export interface ImportContext {
 export interface ImportDefinition<C extends Columns = Columns> {
   columns: C;
   keyColumns: string[];
-  /** Checks the rules that involve several cells, and calls `rejectRow` on a breach. */
+  /** Checks the rules that involve several cells, and calls `rejectRow` on a violation. */
   validateRows?(rows: Row<C>[], context: ImportContext): void | Promise<void>;
   writeRows(rows: Row<C>[], context: ImportContext): Promise<void>;
   /** Implements the snapshot option. `listedKeys` includes the keys of invalid rows. */

@@ -152,7 +152,7 @@ it('accepts and forwards a store after a database restart', async () => {
   expect([...dms.records.values()]).toEqual([{ dmsCode: body.dmsCode }]);
 });
 
-it('exits with 1 and names every bad variable', async () => {
+it('exits with 1 and names every invalid variable', async () => {
   const server = new ServerProcess(directory, {
     ...environment,
     JWT_SECRET: 'short',

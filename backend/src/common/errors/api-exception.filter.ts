@@ -19,7 +19,7 @@ export class ApiExceptionFilter implements ExceptionFilter {
 
   catch(error: unknown, host: ArgumentsHost): void {
     const response = host.switchToHttp().getResponse<Response>();
-    // A phone that loses signal during an upload is not a server error, and nobody awaits the response.
+    // An upload that the client aborted is not a server error, and its socket takes no response.
     if (response.req.destroyed && !response.req.complete) {
       return;
     }

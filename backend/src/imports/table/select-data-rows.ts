@@ -23,7 +23,7 @@ const GRAND_TOTAL_LABEL = /^grand[ -]?totals?\W*$/i;
 const PLAIN_TOTAL_LABEL = /^(?:net[ -]?)?totals?\W*$/i;
 const GROUP_TOTAL_LABEL =
   /(?:^| )(?:sub-?)?totals?\W*$|^(?:grand )?totals? (?:for |of |rows|records|\()/i;
-// The lookahead spares place names, as in "Outlets in Thousand Lights".
+// The lookahead excludes place names, as in "Outlets in Thousand Lights".
 const SCALE_NOTE =
   /(?:^|\b(?:in|rs\.?|inr)|[(\p{Sc}]) ?(?:(?:lakh|lac|crore|thousand|million|['’]000)s?|(?<=in )cr)\b(?! (?!of |rupees)\p{L})/iu;
 
