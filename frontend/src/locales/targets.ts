@@ -15,6 +15,8 @@ export const targetText = {
   noSalesFigures: 'No sales figures yet',
   salesDelayed: (date: string) =>
     `No sales have come in since ${date}. Check with your back office.`,
+  salesMissing:
+    'No sales have come in this month. Check with your back office.',
   pace: {
     status: {
       reached: 'Target reached',

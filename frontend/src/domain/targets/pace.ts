@@ -6,7 +6,7 @@ import {
   type TargetValues,
 } from './achievement';
 
-export const PROJECTION_MIN_DAY_COUNT = 5;
+const PROJECTION_MIN_DAY_COUNT = 5;
 
 export type PaceStatus = 'reached' | 'ahead' | 'onPace' | 'behind';
 

@@ -177,6 +177,18 @@ describe('areSalesDelayed', () => {
       today: '2027-01-18',
       expected: false,
     },
+    {
+      name: 'one working day of a month without any import',
+      achievedAsOf: null,
+      today: '2027-01-02',
+      expected: false,
+    },
+    {
+      name: 'two working days of a month without any import',
+      achievedAsOf: null,
+      today: '2027-01-04',
+      expected: true,
+    },
   ])('returns $expected after $name', ({ achievedAsOf, today, expected }) => {
     expect(areSalesDelayed(achievedAsOf, PACE_DATES, today)).toBe(expected);
   });

@@ -88,16 +88,17 @@ export function summarizeTargets(
   };
 }
 
+/** `achievedAsOf` is null when no import has covered the month, so a feed that stalled before the 1st is also reported. */
 export function areSalesDelayed(
-  achievedAsOf: Timestamp,
+  achievedAsOf: Timestamp | null,
   paceDates: readonly BusinessDate[],
   today: BusinessDate,
 ): boolean {
-  const asOfDate = toBusinessDate(achievedAsOf);
-  return (
-    paceDates.filter((date) => date > asOfDate && date < today).length >=
-    SALES_DELAY_DAY_COUNT
+  const asOfDate = achievedAsOf && toBusinessDate(achievedAsOf);
+  const missedDates = paceDates.filter(
+    (date) => (asOfDate === null || date > asOfDate) && date < today,
   );
+  return missedDates.length >= SALES_DELAY_DAY_COUNT;
 }
 
 function calculateProgress(

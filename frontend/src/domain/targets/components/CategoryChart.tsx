@@ -64,7 +64,7 @@ function CategoryBar({
   const tone = getAchievementTone(percent);
   const barValue = Math.max(targetValue, achievedValue);
   const fullWidthValue = Math.min(scaleMaxValue, barValue / MIN_BAR_SHARE);
-  const toLength = (value: number): string =>
+  const formatBarWidth = (value: number): string =>
     `${((Math.max(value, 0) / fullWidthValue) * 100).toFixed(2)}%`;
   const label =
     percent === null
@@ -105,13 +105,13 @@ function CategoryBar({
       {barValue > 0 && (
         <Svg width="100%" height={BAR_HEIGHT}>
           <Rect
-            width={toLength(targetValue)}
+            width={formatBarWidth(targetValue)}
             height={BAR_HEIGHT}
             rx={BAR_RADIUS}
             fill={colors.track}
           />
           <Rect
-            width={toLength(achievedValue)}
+            width={formatBarWidth(achievedValue)}
             height={BAR_HEIGHT}
             rx={BAR_RADIUS}
             fill={tones[tone].fill}

@@ -33,7 +33,7 @@ export function MonthTargetCard({
   const title = targetText.monthTitle(monthName);
 
   if (!query.data) {
-    return query.error && !query.isRefreshing ? (
+    return query.error ? (
       <Notice
         tone="warning"
         icon="cloud-offline-outline"

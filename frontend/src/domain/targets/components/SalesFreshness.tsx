@@ -33,14 +33,17 @@ export function SalesFreshness({
         </AppText>
         <LastUpdated query={query} />
       </SplitRow>
-      {achievedAsOf !== null &&
-        areSalesDelayed(achievedAsOf, paceDates, today) && (
-          <Notice
-            tone="warning"
-            icon="time-outline"
-            message={targetText.salesDelayed(formatDate(achievedAsOf))}
-          />
-        )}
+      {areSalesDelayed(achievedAsOf, paceDates, today) && (
+        <Notice
+          tone="warning"
+          icon="time-outline"
+          message={
+            achievedAsOf === null
+              ? targetText.salesMissing
+              : targetText.salesDelayed(formatDate(achievedAsOf))
+          }
+        />
+      )}
     </>
   );
 }
