@@ -54,7 +54,6 @@ export const teamText = {
       'Your team’s attendance and insights appear here as they arrive.',
     noMatchesMessage: 'Nothing was recorded for these filters.',
     clearFilters: 'Clear filters',
-    loadOlder: 'Show older',
   },
   attendance: {
     subject: 'Your team',
@@ -92,7 +91,7 @@ export const teamText = {
     unplanned: 'not on the plan',
     movedTo: (date: string) => `moved to ${date}`,
     noVisitsTitle: 'No visits',
-    noVisitsMessage: 'No plan for this day has reached the server.',
+    noVisitsMessage: 'Their phone has sent no plan for this day.',
     missingTitle: 'Not in your team',
     missingMessage: 'This supervisor has left or now reports to someone else.',
   },

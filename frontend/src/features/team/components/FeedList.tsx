@@ -1,13 +1,12 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/CardList';
 import { CardListCell } from '../../../components/CardListCell';
 import { LastUpdated } from '../../../components/LastUpdated';
+import { PagedListFooter } from '../../../components/PagedListFooter';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { SplitRow } from '../../../components/SplitRow';
 import { useToday } from '../../../domain/clock/useToday';
-import { teamText } from '../../../locales/team';
 import type { TeamFeedItemDto } from '../../../services/api/generatedApi';
 import type { PagedQueryResult } from '../../../services/api/queryResult';
 import { spacing } from '../../../theme/metrics';
@@ -72,19 +71,10 @@ export function FeedList({ query, empty }: FeedListProps): ReactElement {
           {renderContent(row, index)}
         </View>
       )}
-      footer={
-        query.hasMore && (
-          <Button
-            variant="text"
-            label={teamText.feed.loadOlder}
-            isLoading={query.isLoadingMore}
-            onPress={query.loadMore}
-          />
-        )
-      }
+      footer={<PagedListFooter query={query} />}
       empty={empty}
       onRefresh={query.refresh}
-      onEndReached={query.loadMore}
+      onEndReached={query.hasMore ? query.loadMore : undefined}
     />
   );
 }
