@@ -24,10 +24,15 @@ const TAB_OPTIONS = [
 export function TeamMemberScreen(): ReactElement {
   const { userId } = useLocalSearchParams<{ userId: string }>();
   const today = useToday();
+  const initialDate = useDateParam() ?? today;
+  // Today's team is cached for offline use, but a deactivated supervisor is listed only on earlier dates.
+  const { data: currentMembers = [] } = useTeam(today);
+  const { data: initialMembers = [] } = useTeam(initialDate);
   const name =
-    useTeam(today).data?.find(({ id }) => id === userId)?.name ?? text.title;
+    [...currentMembers, ...initialMembers].find(({ id }) => id === userId)
+      ?.name ?? text.title;
   const [tab, setTab] = useState<'day' | 'targets'>('day');
-  const [date, setDate] = useState(useDateParam() ?? today);
+  const [date, setDate] = useState(initialDate);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const targetFilter = useTargetFilter();
 

@@ -196,7 +196,16 @@ describe('Supervisor', () => {
     ).toBeOnTheScreen();
   });
 
-  it('says when the URL names someone outside the team', async () => {
+  it('names a deactivated supervisor on a date when they were in the team', async () => {
+    const server = createServer();
+    server.data.team = ({ date }) => (date === '2027-01-11' ? [RAVI] : []);
+
+    await renderApp('/team/Ravi?date=2027-01-11', { server });
+
+    expect(screen.getByRole('heading', { name: 'Ravi' })).toBeOnTheScreen();
+  });
+
+  it('shows an empty state for a userId outside the team', async () => {
     await renderApp('/team/unknown', { server: createServer() });
 
     expect(screen.getByText('Not in your team')).toBeOnTheScreen();
