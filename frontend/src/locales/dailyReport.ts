@@ -1,7 +1,7 @@
 export const dailyReportText = {
   heading: (date: string) => `Daily report, ${date}`,
   share: 'Share report',
-  shareFailed: 'Could not open the share sheet. Try again.',
+  shareFailed: 'Could not share the report. Try again.',
   unavailable: 'Not on this phone yet',
   noneToday: 'None today',
   attendance: {

@@ -12,7 +12,7 @@ interface CreditList {
   /** True while the list holds only the distributor that the URL names. */
   isSingleDistributor: boolean;
   searchText: string;
-  /** Also widens the list to all distributors. */
+  /** Also clears the URL's distributor filter. */
   changeSearchText: (searchText: string) => void;
 }
 

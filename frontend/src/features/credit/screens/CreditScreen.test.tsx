@@ -97,7 +97,7 @@ describe('Credit', () => {
     },
   );
 
-  it('says when a search has no matches', async () => {
+  it('shows an empty state for a search without matches', async () => {
     await renderCredit();
     await pressButton('Search');
 
@@ -114,7 +114,7 @@ describe('Credit', () => {
     );
   });
 
-  it('widens from one distributor to all', async () => {
+  it('clears the distributor filter on Show all distributors', async () => {
     await renderCredit([ADYAR, KAVERI], '/credit?distributorId=kaveri');
 
     await pressButton('Show all distributors');

@@ -39,7 +39,7 @@ export interface DailyReportInputs {
   targets: TargetSummary | undefined;
 }
 
-export interface ReportLine {
+interface ReportLine {
   label: string;
   detail: string;
 }

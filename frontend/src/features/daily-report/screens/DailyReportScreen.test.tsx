@@ -34,7 +34,7 @@ describe('Daily report', () => {
     );
   });
 
-  it('says when the share sheet could not be opened', async () => {
+  it('shows an error when shareText rejects', async () => {
     const app = await renderApp('/daily-report');
     jest
       .spyOn(app.adapters.externalApps, 'shareText')
@@ -43,7 +43,7 @@ describe('Daily report', () => {
     await pressButton('Share report');
 
     expect(
-      screen.getByText('Could not open the share sheet. Try again.'),
+      screen.getByText('Could not share the report. Try again.'),
     ).toBeOnTheScreen();
   });
 });

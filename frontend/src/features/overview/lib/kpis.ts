@@ -19,7 +19,7 @@ export const SECONDARY_KPI_NAMES = [
   'productiveCalls',
 ] as const;
 
-export interface KpiDescription {
+interface KpiDescription {
   label: string;
   percent: number | null;
   tone: Tone;
@@ -67,7 +67,7 @@ export function sortByTargetPercent(
     );
 }
 
-export function calculateRatioPercent({
+function calculateRatioPercent({
   numerator,
   denominator,
 }: RatioDto): number | null {

@@ -198,7 +198,7 @@ describe('Distributor', () => {
   });
 
   it.each([0, 900000])(
-    'leads with the sales when a target of %d leaves no gap',
+    'shows the sales as the headline when a target of %d has no gap',
     async (targetValue) => {
       await renderApp('/targets/Kaveri', {
         server: createServer([{ ...KAVERI, targetValue }]),
@@ -239,7 +239,7 @@ describe('Distributor', () => {
     expect(app.getUrl()).toBe(expectedUrl);
   });
 
-  it('says that nothing is in the way when there are no blockers', async () => {
+  it('shows an empty state without blockers', async () => {
     await renderApp('/targets/Kaveri', { server: createServer([KAVERI]) });
 
     expect(screen.getByText('Nothing in the way')).toBeOnTheScreen();
@@ -272,7 +272,7 @@ describe('Distributor', () => {
     expect(screen.getByText('Gap to January target')).toBeOnTheScreen();
   });
 
-  it('leads to the list from a distributor without a target', async () => {
+  it('opens the list from a distributor without a target', async () => {
     await renderApp('/targets/unknown', {
       server: createServer([KAVERI]),
     });
