@@ -1,3 +1,4 @@
+import { importScaledAchievements } from '../support/achievements';
 import type { AppDriver } from '../support/AppDriver';
 import { createLongValueState } from '../support/longValues';
 import { createReadStates } from '../support/readStates';
@@ -9,19 +10,27 @@ async function openTargets(app: AppDriver): Promise<void> {
   await app.getText('All distributors (DD)').waitFor();
 }
 
+async function openDistributor(app: AppDriver): Promise<void> {
+  await app.page.getByTestId('target-row').first().click();
+  await app.getText('What is in the way').waitFor();
+}
+
 const listState: ScreenState = {
   name: 'targets-list',
   isPrimary: true,
-  open: ({ app }) => openTargets(app),
+  async open({ app, server }) {
+    await importScaledAchievements(server);
+    await openTargets(app);
+  },
 };
 
 const distributorState: ScreenState = {
   name: 'targets-distributor',
   isPrimary: true,
-  async open({ app, page }) {
+  async open({ app, server }) {
+    await importScaledAchievements(server);
     await openTargets(app);
-    await page.getByTestId('target-row').first().click();
-    await app.getText(/over credit limit$/).waitFor();
+    await openDistributor(app);
   },
 };
 
@@ -54,6 +63,23 @@ export const screenStates: ScreenState[] = [
   },
   distributorState,
   createLongValueState(distributorState),
+  {
+    name: 'targets-distributor-blockers-offline',
+    async open({ app }) {
+      await openTargets(app);
+      await app.setDeviceState({ isOnline: false });
+      await openDistributor(app);
+      await app.getText(/^Sales as of/).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'targets-distributor-not-found',
+    async open({ app }) {
+      await app.signIn('supervisor');
+      await app.openScreen('/targets/unknown');
+      await app.getButton('Show all targets').waitFor();
+    },
+  },
   {
     name: 'targets-distributor-zero-target',
     async open({ app, page }) {

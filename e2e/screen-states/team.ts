@@ -1,7 +1,9 @@
+import { importScaledAchievements } from '../support/achievements';
+import type { AppDriver } from '../support/AppDriver';
 import { createLongValueState } from '../support/longValues';
 import { createReadStates } from '../support/readStates';
 import type { ScreenState } from '../support/screenStates';
-import type { AppDriver } from '../support/AppDriver';
+import type { TestServer } from '../support/TestServer';
 
 const NO_TEAM = { body: [], title: 'No supervisors yet' };
 
@@ -31,7 +33,11 @@ async function openMember(app: AppDriver, rowText: string): Promise<void> {
   await app.waitUntilIdle();
 }
 
-async function openMemberTargets(app: AppDriver): Promise<void> {
+async function openMemberTargets(
+  app: AppDriver,
+  server: TestServer,
+): Promise<void> {
+  await importScaledAchievements(server);
   await openMember(app, 'Present');
   await app.page.getByRole('radio', { name: 'Targets' }).click();
   await app.getText('All distributors (DD)').waitFor();
@@ -143,12 +149,32 @@ export const screenStates: ScreenState[] = [
     name: 'team-member-on-leave',
     open: ({ app }) => openMember(app, 'Divya Nair'),
   },
-  { name: 'team-member-targets', open: ({ app }) => openMemberTargets(app) },
+  {
+    name: 'team-member-day-offline',
+    async open({ app }) {
+      await app.signIn('manager');
+      await app.setDeviceState({ isOnline: false });
+      await app.getButton(/^Farah Sheikh/).click();
+      await app.getButton('Try again').waitFor();
+    },
+  },
+  {
+    name: 'team-member-not-found',
+    async open({ app }) {
+      await app.signIn('manager');
+      await app.openScreen('/team/unknown');
+      await app.getText('Not in your team').waitFor();
+    },
+  },
+  {
+    name: 'team-member-targets',
+    open: ({ app, server }) => openMemberTargets(app, server),
+  },
   {
     name: 'team-member-distributor',
     isPrimary: true,
-    async open({ app, page }) {
-      await openMemberTargets(app);
+    async open({ app, page, server }) {
+      await openMemberTargets(app, server);
       await page.getByTestId('target-row').first().click();
       await app.getText('By brand category').waitFor();
     },
