@@ -39,6 +39,14 @@ describe('CSV layouts', () => {
       'headers in another case and spacing',
       `DISTRIBUTOR_CODE , Outstanding (Rs.)\n${ROWS}`,
     ],
+    [
+      'a Dr/Cr column',
+      'Party Code,Balance,Dr/Cr\nD-1042,60000,Dr\nD-1057,500,Cr\nTotal,59500,Dr',
+    ],
+    [
+      'a Dr/Cr column without a header',
+      'Party Code,Opening,,Balance,\nD-1042,1,Cr,60000,Dr\nD-1057,1,Dr,500,Cr',
+    ],
     ['trade names as headers', `DB Code,Closing Balance\n${ROWS}`],
   ])('reads a file with %s like a clean one', async (_name, content) => {
     await importFile('credit', content).expect(200);
@@ -154,6 +162,11 @@ describe('invalid files', () => {
       'a units row that scales the amounts',
       `${HEADER},(lakhs)\n${ROWS}`,
       '"(lakhs)" in row 2',
+    ],
+    [
+      'a Dr/Cr column apart from the balance',
+      'Party Code,Side,Balance\nD-1042,Cr,500',
+      'a Dr/Cr column that does not follow "Balance"',
     ],
     [
       'an unbalanced quote',

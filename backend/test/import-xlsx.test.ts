@@ -27,7 +27,9 @@ function createSingleRowWorkbook(
     const sheet = workbook.addWorksheet('Data');
     sheet.addRow(Object.keys(values));
     const row = sheet.addRow(Object.values(values));
-    if (numberFormat) row.getCell(row.cellCount).numFmt = numberFormat;
+    if (numberFormat) {
+      row.getCell(row.cellCount).numFmt = numberFormat;
+    }
   });
 }
 

@@ -18,6 +18,7 @@ import { findReferenceIds } from './persistence/find-reference-ids.js';
 import type { ImportSource } from './readers/read-sheets.js';
 import { checkTotals } from './table/check-totals.js';
 import { findTable } from './table/find-table.js';
+import { mergeLedgerSideColumn } from './table/merge-ledger-side-column.js';
 import { parseRows } from './table/parse-rows.js';
 import { groupRowsByKey, removeDuplicates } from './table/remove-duplicates.js';
 import { selectDataRows } from './table/select-data-rows.js';
@@ -113,6 +114,7 @@ export class ImportsService {
     options: ImportOptions,
   ): Promise<ImportReportDto> {
     const table = await findTable(source, definition.columns);
+    mergeLedgerSideColumn(table);
     const reporter = new ImportReporter(table);
     const body = selectDataRows(table, definition.keyColumns, reporter);
 

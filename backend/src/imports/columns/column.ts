@@ -30,6 +30,8 @@ export interface ColumnType<Value> {
   getKey?(value: NonNullable<Value>): string;
   /** Placeholders, such as a dash, that mean zero here rather than no value. */
   zeroPattern?: RegExp;
+  /** Dr or Cr gives the value its sign. */
+  hasLedgerSide?: boolean;
 }
 
 export interface Column<Value = unknown> extends ColumnType<Value> {

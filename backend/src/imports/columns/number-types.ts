@@ -151,6 +151,7 @@ export const amountType: ColumnType<number> = {
 
 /** A debtor's balance: Dr is owed to the company, and Cr is paid in advance. */
 export const balanceType: ColumnType<number> = {
+  hasLedgerSide: true,
   zeroPattern: ACCOUNTING_ZERO,
   createParser(context) {
     const parseLedgerAmount = createLedgerParser(context);

@@ -25,11 +25,18 @@ describe('codes', () => {
 });
 
 describe('text', () => {
-  it('refuses letters that were saved as question marks', async () => {
-    await expect(parseColumnCell(shortTextType, '?????? ???')).rejects.toThrow(
-      'wrong encoding',
-    );
+  it.each(['Café', 'SÃO JOÃO', 'மாதிரி கடை'])('keeps %j', async (cell) => {
+    expect(await parseColumnCell(shortTextType, cell)).toBe(cell);
   });
+
+  it.each(['?????? ???', 'CafÃ©', 'à®®à®¾', 'Anandâ€™s'])(
+    'refuses the misencoded text %j',
+    async (cell) => {
+      await expect(parseColumnCell(shortTextType, cell)).rejects.toThrow(
+        'wrong encoding',
+      );
+    },
+  );
 
   it('refuses more than 200 characters', async () => {
     await expect(

@@ -7,13 +7,16 @@ import type { ColumnType, ReferenceType } from './column.js';
 
 const MAX_CODE_LENGTH = 64;
 
+// Excel's plain CSV format writes a question mark for each Tamil letter. The other
+// sequences are UTF-8 that was opened as Windows-1252: accents, Indic letters, punctuation.
+const MISENCODED_TEXT = /\?{3}|[ÂÃ][¡-¿]|à[¤-µ]|â€/;
+
 function parseText(cell: string | number, maxLength: number): string {
   const text = String(cell);
   if (text.length > maxLength && [...text].length > maxLength) {
     throw new InvalidCellError(`is longer than ${maxLength} characters`);
   }
-  // Excel's plain CSV format writes a question mark for each Tamil letter.
-  if (text.includes('???')) {
+  if (MISENCODED_TEXT.test(text)) {
     throw new InvalidCellError(
       'has lost its letters to a wrong encoding; save the original as CSV UTF-8 or XLSX',
     );

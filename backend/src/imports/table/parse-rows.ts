@@ -74,7 +74,7 @@ export async function parseRows(
     rowNumber: grandTotalRow.rowNumber,
   };
 
-  for (const { name, header, index, column } of columns) {
+  for (const { name, index, column } of columns) {
     const cells = dataRows.map((row) =>
       index < row.cells.length ? row.cells[index] : '',
     );
