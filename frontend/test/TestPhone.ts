@@ -5,6 +5,7 @@ import { MemoryPhotoFiles } from '../../dev/fakes/MemoryPhotoFiles';
 import { MemoryStorage } from '../../dev/fakes/MemoryStorage';
 import { MemoryTokenStorage } from '../../dev/fakes/MemoryTokenStorage';
 import { createDataLayer } from '../src/bootstrap/createDataLayer';
+import type { PhotoFileAdapter } from '../src/device/photoFiles';
 import {
   selectRecords,
   selectUnsyncedEntries,
@@ -34,14 +35,16 @@ export function advanceClock(durationMs = 0) {
 /** The app's data layer without its screens, on fakes. Retry delays have no jitter. */
 export class TestPhone {
   storage = new MemoryStorage();
-  photoFiles = new MemoryPhotoFiles();
   pushService = new FakePushService();
   readonly tokenStorage = new MemoryTokenStorage();
   readonly reportedErrors: Error[] = [];
   private isOnline = true;
   private dataLayer;
 
-  constructor(readonly server = new FakeApiServer()) {
+  constructor(
+    readonly server = new FakeApiServer(),
+    readonly photoFiles: PhotoFileAdapter = new MemoryPhotoFiles(),
+  ) {
     this.dataLayer = this.createDataLayer();
   }
 

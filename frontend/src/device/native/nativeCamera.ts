@@ -1,6 +1,7 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import type { CameraAdapter } from '../camera';
+import { createNativePermission } from './nativePermission';
 
 const MAX_PHOTO_SIDE_PX = 1600;
 const JPEG_QUALITY = 0.7;
@@ -40,11 +41,10 @@ async function compressPickerResult(
 }
 
 export const nativeCamera: CameraAdapter = {
-  getPermission: async () =>
-    (await ImagePicker.getCameraPermissionsAsync()).status,
-
-  requestPermission: async () =>
-    (await ImagePicker.requestCameraPermissionsAsync()).status,
+  ...createNativePermission(
+    ImagePicker.getCameraPermissionsAsync,
+    ImagePicker.requestCameraPermissionsAsync,
+  ),
 
   takePhoto: async () =>
     compressPickerResult(

@@ -4,11 +4,14 @@ import { nativeLocation } from './nativeLocation';
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
   getCurrentPositionAsync: jest.fn(),
-  getForegroundPermissionsAsync: jest.fn(async () => ({ status: 'denied' })),
+  getForegroundPermissionsAsync: jest.fn(async () => ({
+    granted: false,
+    canAskAgain: false,
+  })),
   getLastKnownPositionAsync: jest.fn(async () => null),
   hasServicesEnabledAsync: jest.fn(async () => true),
   requestForegroundPermissionsAsync: jest.fn(async () => ({
-    status: 'granted',
+    granted: true,
   })),
 }));
 

@@ -1,5 +1,12 @@
 import * as Location from 'expo-location';
 import type { LocationAccess, LocationAdapter, LocationFix } from '../location';
+import type { PermissionStatus } from '../permissions';
+import { createNativePermission } from './nativePermission';
+
+const { getPermission, requestPermission } = createNativePermission(
+  Location.getForegroundPermissionsAsync,
+  Location.requestForegroundPermissionsAsync,
+);
 
 function toLocationFix({
   coords,
@@ -14,20 +21,19 @@ function toLocationFix({
 }
 
 async function resolveAccess(
-  getPermission: () => Promise<Location.PermissionResponse>,
+  resolvePermission: () => Promise<PermissionStatus>,
 ): Promise<LocationAccess> {
   // Checked first: with location services off, iOS reports the permission as denied.
   if (!(await Location.hasServicesEnabledAsync())) {
     return 'servicesOff';
   }
-  return (await getPermission()).status;
+  return resolvePermission();
 }
 
 export const nativeLocation: LocationAdapter = {
-  getAccess: () => resolveAccess(Location.getForegroundPermissionsAsync),
+  getAccess: () => resolveAccess(getPermission),
 
-  requestAccess: () =>
-    resolveAccess(Location.requestForegroundPermissionsAsync),
+  requestAccess: () => resolveAccess(requestPermission),
 
   async getCurrentFix() {
     const position = await Location.getCurrentPositionAsync({

@@ -1,3 +1,4 @@
+import { TestPhone } from '../../../test/TestPhone';
 import { nativePhotoFiles } from './nativePhotoFiles';
 
 const mockDisk = { documentUri: '', fileUris: new Set<string>() };
@@ -62,26 +63,6 @@ it('moves a saved photo out of the purgeable cache directory', () => {
   ]);
 });
 
-it('uploads from the new path after the container path changes', () => {
-  mockDisk.documentUri = 'file:///container-2/documents';
-  mockDisk.fileUris = new Set([
-    'file:///container-2/documents/photos/photo-1.jpg',
-  ]);
-  const append = jest.fn();
-
-  nativePhotoFiles.appendPhoto(
-    { append } as unknown as FormData,
-    'photos',
-    'photo-1',
-  );
-
-  expect(append).toHaveBeenCalledWith('photos', {
-    uri: 'file:///container-2/documents/photos/photo-1.jpg',
-    name: 'photo-1.jpg',
-    type: 'image/jpeg',
-  });
-});
-
 it('lists the ids of the stored photos', () => {
   expect(nativePhotoFiles.listPhotoIds()).toEqual(['photo-1']);
 });
@@ -91,4 +72,54 @@ it('tolerates deleting a photo twice', () => {
   nativePhotoFiles.deletePhoto('photo-1');
 
   expect(nativePhotoFiles.hasPhoto('photo-1')).toBe(false);
+});
+
+describe('a queued photo', () => {
+  let phone: TestPhone;
+
+  beforeEach(async () => {
+    phone = new TestPhone(undefined, nativePhotoFiles);
+    await phone.signIn();
+    await phone.setOnline(false);
+    await phone.saveRecord('insight', { photoIds: ['photo-1'] });
+  });
+
+  afterEach(() => phone.sessionManager.stop());
+
+  /** Restarts the app online, and resolves to the file parts of its upload. */
+  async function uploadAfterRestart() {
+    const append = jest.spyOn(FormData.prototype, 'append');
+    await phone.killAndRestart();
+    await phone.setOnline(true);
+    const parts = append.mock.calls
+      .filter(([name]) => name === 'photos')
+      .map(([, part]): unknown => part);
+    append.mockRestore();
+    return parts;
+  }
+
+  it('uploads after the cache directory is purged', async () => {
+    mockDisk.fileUris = new Set(
+      [...mockDisk.fileUris].filter((uri) => !uri.startsWith('file:///cache/')),
+    );
+
+    expect(await uploadAfterRestart()).toEqual([
+      {
+        uri: 'file:///container-1/documents/photos/photo-1.jpg',
+        name: 'photo-1.jpg',
+        type: 'image/jpeg',
+      },
+    ]);
+  });
+
+  it('uploads from the new path after the container path changes', async () => {
+    mockDisk.documentUri = 'file:///container-2/documents';
+    mockDisk.fileUris = new Set([
+      'file:///container-2/documents/photos/photo-1.jpg',
+    ]);
+
+    expect(await uploadAfterRestart()).toMatchObject([
+      { uri: 'file:///container-2/documents/photos/photo-1.jpg' },
+    ]);
+  });
 });
