@@ -4,6 +4,7 @@ import {
   useRef,
   useState,
 } from 'react';
+import { AppState } from 'react-native';
 
 import type { LocationFix } from '../../device/location';
 import type { AttendanceFields } from '../../services/sync/recordTypes';
@@ -28,10 +29,17 @@ export function MarkPresentProvider({
 
   function waitForFix(): Promise<LocationFix | null> {
     setPhase('locating');
-    return new Promise((resolve) => {
+    // In the background the timeout is paused and the app can be killed, so the wait ends there.
+    // Android's permission prompt also reports "background", but before `isLocating` is set.
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background' && locationTracker.getState().isLocating) {
+        skipLocation();
+      }
+    });
+    return new Promise<LocationFix | null>((resolve) => {
       resolveFixRef.current = resolve;
       void locationTracker.captureFix({ shouldAsk: true }).then(resolve);
-    });
+    }).finally(() => subscription.remove());
   }
 
   function skipLocation(): void {

@@ -4,10 +4,10 @@ import type {
   LocationFix,
 } from '../../device/location';
 
-export const FIX_TIMEOUT_MS = 10_000;
+const FIX_TIMEOUT_MS = 10_000;
 
-/** A fix older than this is not attached to a record. */
-const MAX_RECORD_FIX_AGE_MS = 30_000;
+/** A fix up to this age is used instead of waiting for a new one. */
+const MAX_RECENT_FIX_AGE_MS = 30_000;
 
 /** A fix older than this is not used for displayed distances. */
 const MAX_DISPLAY_FIX_AGE_MS = 5 * 60_000;
@@ -46,7 +46,7 @@ export class LocationTracker {
 
   /** Returns the latest fix without waiting, if it is recent enough to attach to a record. */
   readonly getRecentFix = (): LocationFix | null =>
-    this.isFixNewerThan(MAX_RECORD_FIX_AGE_MS) ? this.state.fix : null;
+    this.isFixNewerThan(MAX_RECENT_FIX_AGE_MS) ? this.state.fix : null;
 
   /** Resolves to a new fix, or to null without access or after FIX_TIMEOUT_MS. Never rejects. */
   readonly captureFix = async ({

@@ -8,6 +8,7 @@ import {
   advanceTime,
   pressButton,
   selectOption,
+  setAppState,
 } from '../../../../test/userActions';
 import type { DayStatus } from '../../../utils/workingDays';
 
@@ -161,6 +162,26 @@ describe('Mark present without a fix', () => {
     await pressButton('Save without location');
 
     expect(server.getRecords('attendance')).toMatchObject([{ lat: null }]);
+  });
+
+  it('saves without a fix at once when the app goes to the background', async () => {
+    const { server } = await startLocating();
+
+    await setAppState('background');
+
+    expect(server.getRecords('attendance')).toMatchObject([{ lat: null }]);
+  });
+
+  it('keeps waiting while the permission prompt puts the app in the background', async () => {
+    const { adapters, server } = await renderApp('/attendance', {
+      deviceState: { locationAccess: 'undetermined' },
+    });
+    adapters.location.requestAccess = () => new Promise(jest.fn());
+    await pressButton('Mark present');
+
+    await setAppState('background');
+
+    expect(server.getRecords('attendance')).toEqual([]);
   });
 
   it('continues after the user goes back to Home', async () => {
