@@ -1,5 +1,6 @@
 import { TEST_LOGINS } from '../../dev/testLogins';
 import type { SessionDto } from '../../frontend/src/services/api/generatedApi';
+import { SCHEMA_VERSION_KEY } from '../../frontend/src/services/storage/storageKeys';
 import type { ScreenState } from '../support/screenStates';
 
 export const screenStates: ScreenState[] = [
@@ -10,6 +11,17 @@ export const screenStates: ScreenState[] = [
       await app.signIn('supervisor');
       await app.openScreen('/unknown');
       await app.getButton('Go to Home').waitFor();
+    },
+  },
+  {
+    name: 'errors-storage',
+    open: async ({ app, page }) => {
+      await page.evaluate(
+        (key) => localStorage.setItem(key, '99'),
+        SCHEMA_VERSION_KEY,
+      );
+      await page.reload();
+      await app.getText('Could not open your data').waitFor();
     },
   },
   {

@@ -14,5 +14,6 @@ export const errorScreenText = {
     title: 'Could not open your data',
     message: 'The phone’s storage did not respond. Nothing has been deleted.',
     action: 'Try again',
+    signIn: 'Sign in instead',
   },
 } as const;

@@ -57,7 +57,7 @@ describe('at start', () => {
     expect(storage.values).toEqual(expectedValues);
   });
 
-  it('opens the session on the next try after a keychain error', async () => {
+  it('opens the session on a retry after a keychain error', async () => {
     jest
       .spyOn(phone.tokenStorage, 'getToken')
       .mockRejectedValueOnce(new Error('Keychain is locked'));
@@ -66,6 +66,27 @@ describe('at start', () => {
     await phone.sessionManager.restoreSession();
 
     expect(phone.getSession().status).toBe('signedIn');
+  });
+
+  it('syncs a queued record after a new sign-in when the token stays unreadable', async () => {
+    await phone.setOnline(false);
+    await phone.saveRecord('insight');
+    jest
+      .spyOn(phone.tokenStorage, 'getToken')
+      .mockRejectedValue(new Error('Could not decrypt the value'));
+    await phone.killAndRestart();
+    await phone.setOnline(true);
+
+    await phone.signIn();
+
+    expect(server.getRecords('insight')).toHaveLength(1);
+  });
+
+  it('refuses a new sign-in over data that a later app version wrote', async () => {
+    phone.storage.values.set('beatbook/schemaVersion', '99');
+    await phone.killAndRestart();
+
+    expect(await phone.signIn()).toMatchObject({ code: 'STORAGE_FAILED' });
   });
 });
 
@@ -208,7 +229,7 @@ describe('a password change', () => {
     ]);
   });
 
-  it('starts the downloads that a temporary password held back', async () => {
+  it('starts the downloads that a temporary password blocked', async () => {
     server.user = buildUser({ mustChangePassword: true });
     server.addRecords('visit', [buildVisit()]);
     const newPhone = await createSignedInPhone(server);

@@ -118,6 +118,11 @@ export class SessionManager {
     });
   }
 
+  /** For a stored session that stays unreadable. Removes nothing, so the next start reads it again. */
+  openSignIn(): void {
+    this.dependencies.store.dispatch(signedOut({ expiredEmail: null }));
+  }
+
   async signIn(email: string, password: string): Promise<ApiError | null> {
     const result = await requestSession(
       createHttpClient(this.dependencies),
@@ -129,6 +134,8 @@ export class SessionManager {
     }
     return this.transitionMutex.runExclusive(async () => {
       try {
+        // After `openSignIn`, the migration at start may have failed.
+        await migrateStorage(this.dependencies.storage);
         await this.sessionStorage.replaceSession(result.session);
         await this.openSession(result.session);
         return null;

@@ -82,7 +82,7 @@ describe('prefetch', () => {
     expect(await readRetailersOffline()).toHaveLength(1);
   });
 
-  it('is not repeated after a short absence', async () => {
+  it('is not repeated after one minute in the background', async () => {
     server.requests.length = 0;
 
     await phone.returnToForeground(MINUTE_MS);
@@ -133,7 +133,7 @@ describe('push', () => {
     ]);
   });
 
-  it("brings a store's DMS result to the local record", async () => {
+  it("applies a store's DMS result to the local record", async () => {
     await phone.saveRecord('store', { id: 'store-1' });
     server.addRecords('store', [
       buildStore({
@@ -150,6 +150,19 @@ describe('push', () => {
     expect(phone.getRecords('store')).toMatchObject([
       { serverCopy: { dmsCode: 'DMS-1' } },
     ]);
+  });
+
+  it('refetches again for a message that arrives during a refetch', async () => {
+    const getRoutes = await subscribeToRoutes();
+    server.addFault({ path: '/routes', delayMs: 1_000, count: 1 });
+    phone.pushService.emit({ type: 'territory' });
+    await advanceClock();
+    server.data.routes = [buildRoute({ name: 'Evening Bazaar' })];
+
+    phone.pushService.emit({ type: 'territory' });
+    await advanceClock(1_000);
+
+    expect(getRoutes()).toMatchObject([{ name: 'Evening Bazaar' }]);
   });
 
   it('refetches the open screen after the stream reconnects', async () => {

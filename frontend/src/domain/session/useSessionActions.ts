@@ -14,6 +14,8 @@ export interface SessionActions {
   ) => Promise<ApiError | null>;
   /** Reads the stored session again after the status `failed`. */
   restoreSession: () => Promise<void>;
+  /** Leaves the status `failed` without removing anything. */
+  openSignIn: () => void;
 }
 
 export function useSessionActions(): SessionActions {
@@ -25,6 +27,7 @@ export function useSessionActions(): SessionActions {
       changePassword: (currentPassword, newPassword) =>
         sessionManager.changePassword(currentPassword, newPassword),
       restoreSession: () => sessionManager.restoreSession(),
+      openSignIn: () => sessionManager.openSignIn(),
     }),
     [sessionManager],
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,6 +13,7 @@ interface ErrorPageProps {
   icon: IconName;
   text: { title: string; message: string; action: string };
   onAction: PressHandler;
+  secondaryButton?: ReactNode;
 }
 
 /** Needs none of the root layout's providers, so it also renders when one of them has failed. */
@@ -20,6 +21,7 @@ export function ErrorPage({
   icon,
   text,
   onAction,
+  secondaryButton,
 }: ErrorPageProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -31,6 +33,7 @@ export function ErrorPage({
       ]}
     >
       <EmptyState icon={icon} title={text.title} message={text.message} />
+      {secondaryButton}
       <Button label={text.action} onPress={onAction} />
     </View>
   );
@@ -39,6 +42,7 @@ export function ErrorPage({
 const useStyles = createUseStyles(({ colors }) => ({
   page: {
     flex: 1,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.background,
   },

@@ -60,7 +60,7 @@ describe('a render error', () => {
 });
 
 describe('a storage read failure at start', () => {
-  it('restores the session on Try again', async () => {
+  async function restartWithFailingStorage() {
     const app = await renderApp('/', {
       adapters: { crashReporter: { reportError: jest.fn() } },
     });
@@ -68,9 +68,21 @@ describe('a storage read failure at start', () => {
       () => Promise.reject(new Error('SQLITE_IOERR')),
       () => app.restartApp(),
     );
+  }
+
+  it('restores the session on Try again', async () => {
+    await restartWithFailingStorage();
 
     await pressButton('Try again');
 
     expect(screen.getByText('Hi, Priya')).toBeOnTheScreen();
+  });
+
+  it('opens Sign-in on Sign in instead', async () => {
+    await restartWithFailingStorage();
+
+    await pressButton('Sign in instead');
+
+    expect(screen.getByLabelText('Password')).toBeOnTheScreen();
   });
 });
