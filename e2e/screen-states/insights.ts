@@ -1,21 +1,33 @@
+import type { AppDriver } from '../support/AppDriver';
 import {
   fillStockInsight,
   INSIGHT_TEXT,
   saveInsightOffline,
 } from '../support/insightForm';
+import { createLongValueState } from '../support/longValues';
+import { createReadStates } from '../support/readStates';
 import type { ScreenState } from '../support/screenStates';
 
-const INSIGHT_REQUESTS = /\d\/insights(\?|$)/;
+async function openInsights(app: AppDriver): Promise<void> {
+  await app.signIn('supervisor');
+  await app.openScreen('/insights');
+  await app.getText('Synced').first().waitFor();
+}
+
+async function openSyncedInsight(app: AppDriver): Promise<void> {
+  await openInsights(app);
+  await app
+    .getButton(/\d photo/)
+    .first()
+    .click();
+  await app.getButton('Open photo 1').waitFor();
+}
 
 export const screenStates: ScreenState[] = [
   {
     name: 'insights-list',
     isPrimary: true,
-    async open({ app }) {
-      await app.signIn('supervisor');
-      await app.openScreen('/insights');
-      await app.getText('Synced').first().waitFor();
-    },
+    open: ({ app }) => openInsights(app),
   },
   {
     name: 'insights-list-pending',
@@ -35,28 +47,28 @@ export const screenStates: ScreenState[] = [
       await app.getText('Failed').waitFor();
     },
   },
+  ...createReadStates({
+    name: 'insights-list',
+    role: 'supervisor',
+    url: '/insights',
+    apiPath: '/insights',
+    empty: { body: { items: [], nextCursor: null }, title: 'No insights yet' },
+  }),
   {
-    name: 'insights-list-empty',
-    async open({ app, page }) {
-      await page.route(INSIGHT_REQUESTS, (route) =>
-        route.fulfill({ json: { items: [], nextCursor: null } }),
+    name: 'insights-list-no-matches',
+    async open({ app, page, server }) {
+      await server.runQuery(
+        "UPDATE insights SET type = 'other' WHERE type = 'feedback'",
       );
-      await app.signIn('supervisor');
-      await app.openScreen('/insights');
-      await app.getText('No insights yet').waitFor();
+      await openInsights(app);
+      await page.getByRole('radio', { name: 'Feedback' }).click();
+      await app.getText('No matches').waitFor();
     },
   },
-  {
-    name: 'insights-list-error',
-    async open({ app, page }) {
-      await page.route(INSIGHT_REQUESTS, (route) =>
-        route.fulfill({ status: 500 }),
-      );
-      await app.signIn('supervisor');
-      await app.openScreen('/insights');
-      await app.getButton('Try again').waitFor();
-    },
-  },
+  createLongValueState({
+    name: 'insights-list',
+    open: ({ app }) => openInsights(app),
+  }),
   {
     name: 'insights-new',
     isPrimary: true,
@@ -126,14 +138,27 @@ export const screenStates: ScreenState[] = [
   },
   {
     name: 'insights-detail-synced',
+    open: ({ app }) => openSyncedInsight(app),
+  },
+  createLongValueState({
+    name: 'insights-detail',
+    open: ({ app }) => openSyncedInsight(app),
+  }),
+  {
+    name: 'insights-detail-not-found',
     async open({ app }) {
       await app.signIn('supervisor');
-      await app.openScreen('/insights');
-      await app
-        .getButton(/\d photo/)
-        .first()
-        .click();
-      await app.getButton('Open photo 1').waitFor();
+      await app.openScreen('/insights/unknown');
+      await app.getText('Insight not found').waitFor();
+    },
+  },
+  {
+    name: 'insights-edit',
+    async open({ app }) {
+      await saveInsightOffline(app, 2);
+      await app.getText(INSIGHT_TEXT).click();
+      await app.getButton('Edit').click();
+      await app.getText('Edit Insight').waitFor();
     },
   },
   {

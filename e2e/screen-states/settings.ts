@@ -1,3 +1,4 @@
+import { createLongValueState } from '../support/longValues';
 import type { ScreenState } from '../support/screenStates';
 
 export const screenStates: ScreenState[] = [
@@ -11,12 +12,12 @@ export const screenStates: ScreenState[] = [
       await app.getText('Not allowed').waitFor();
     },
   },
-  {
+  createLongValueState({
     name: 'settings-manager',
     open: async ({ app }) => {
       await app.signIn('manager');
       await app.openScreen('/settings');
       await app.getText('Appearance').waitFor();
     },
-  },
+  }),
 ];

@@ -5,8 +5,10 @@ import { EmptyState } from './EmptyState';
 
 /** Compact, so that it stays visible above the keyboard. */
 export function NoMatchesState({
+  message = commonText.search.noMatchesMessage,
   onClear,
 }: {
+  message?: string;
   onClear?: () => void;
 }): ReactElement {
   return (
@@ -14,7 +16,7 @@ export function NoMatchesState({
       isCompact
       icon="search-outline"
       title={commonText.search.noMatchesTitle}
-      message={commonText.search.noMatchesMessage}
+      message={message}
       action={onClear && { label: commonText.search.showAll, onPress: onClear }}
     />
   );

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { useAdapters } from '../device/adapters';
 import {
   listRecordPhotos,
@@ -10,6 +11,7 @@ import { photoText } from '../locales/photos';
 import type { PhotoFields } from '../services/sync/recordTypes';
 import { createUseStyles } from '../theme/createUseStyles';
 import { radius } from '../theme/metrics';
+import { useTheme } from '../theme/useTheme';
 import { Field } from './Field';
 import { Icon } from './Icon';
 import { Notice } from './Notice';
@@ -26,12 +28,13 @@ export function PhotoField({
   value,
   maxCount,
   onChange,
-  onBeforeCamera,
+  ...cameraOptions
 }: PhotoFieldProps): ReactElement {
   const styles = useStyles();
+  const { colors } = useTheme();
   const { externalApps } = useAdapters();
   const camera = useCamera({
-    onBeforeCamera,
+    ...cameraOptions,
     onPhotoAdded: (photoId) =>
       onChange({ ...value, photoIds: [...value.photoIds, photoId] }),
   });
@@ -58,16 +61,26 @@ export function PhotoField({
     >
       <PhotoStrip
         photos={photos}
-        onRemove={(index) => onChange(removeRecordPhoto(value, index))}
+        // The new photo is appended to the `value` of the tap, which would revert a removal.
+        onRemove={
+          camera.isBusy
+            ? undefined
+            : (index) => onChange(removeRecordPhoto(value, index))
+        }
       >
         {!camera.isDenied && photos.length < maxCount && (
           <Touchable
             aria-label={photoText.take}
+            aria-busy={camera.isBusy}
             isDisabled={camera.isBusy}
             style={styles.cameraButton}
             onPress={camera.takePhoto}
           >
-            <Icon name="camera-outline" size={24} color="brand" />
+            {camera.isBusy ? (
+              <ActivityIndicator aria-hidden color={colors.brandText} />
+            ) : (
+              <Icon name="camera-outline" size={24} color="brand" />
+            )}
           </Touchable>
         )}
       </PhotoStrip>

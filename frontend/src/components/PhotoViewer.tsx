@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -7,6 +8,7 @@ import { commonText } from '../locales/common';
 import { photoText } from '../locales/photos';
 import { spacing } from '../theme/metrics';
 import { darkTheme } from '../theme/themes';
+import { ThemeContext } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { PhotoImage } from './PhotoImage';
@@ -40,53 +42,54 @@ export function PhotoViewer({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView
-        style={[
-          styles.viewer,
-          { paddingTop: insets.top, paddingBottom: insets.bottom },
-        ]}
-      >
-        <View style={styles.bar}>
-          <AppText variant="heading" color="onBrand">
-            {title}
-          </AppText>
-          <IconButton
-            icon="close-outline"
-            label={commonText.close}
-            onPress={onClose}
-          />
-        </View>
-        <ZoomView key={index} onSwipe={moveIndex}>
-          {photo && (
-            <PhotoImage
-              photo={photo}
-              size="full"
-              label={title}
-              fallback={
-                <AppText color="onBrand" align="center" style={styles.bar}>
-                  {photoText.loadFailed}
-                </AppText>
-              }
-            />
-          )}
-        </ZoomView>
-        {photos.length > 1 && (
+      <StatusBar style="light" />
+      <ThemeContext value={darkTheme}>
+        <GestureHandlerRootView
+          style={[
+            styles.viewer,
+            { paddingTop: insets.top, paddingBottom: insets.bottom },
+          ]}
+        >
           <View style={styles.bar}>
+            <AppText variant="heading">{title}</AppText>
             <IconButton
-              icon="chevron-back-outline"
-              label={photoText.previous}
-              isDisabled={index === 0}
-              onPress={() => moveIndex(-1)}
-            />
-            <IconButton
-              icon="chevron-forward-outline"
-              label={photoText.next}
-              isDisabled={index === lastIndex}
-              onPress={() => moveIndex(1)}
+              icon="close-outline"
+              label={commonText.close}
+              onPress={onClose}
             />
           </View>
-        )}
-      </GestureHandlerRootView>
+          <ZoomView key={index} onSwipe={moveIndex}>
+            {photo && (
+              <PhotoImage
+                photo={photo}
+                size="full"
+                label={title}
+                fallback={
+                  <AppText align="center" style={styles.bar}>
+                    {photoText.loadFailed}
+                  </AppText>
+                }
+              />
+            )}
+          </ZoomView>
+          {photos.length > 1 && (
+            <View style={styles.bar}>
+              <IconButton
+                icon="chevron-back-outline"
+                label={photoText.previous}
+                isDisabled={index === 0}
+                onPress={() => moveIndex(-1)}
+              />
+              <IconButton
+                icon="chevron-forward-outline"
+                label={photoText.next}
+                isDisabled={index === lastIndex}
+                onPress={() => moveIndex(1)}
+              />
+            </View>
+          )}
+        </GestureHandlerRootView>
+      </ThemeContext>
     </Modal>
   );
 }

@@ -18,7 +18,7 @@ export function QuerySection<Data>({
   if (query.data !== undefined) {
     return renderData(query.data);
   }
-  if (query.error && !query.isRefreshing) {
+  if (query.error) {
     return (
       <Card>
         <ErrorState

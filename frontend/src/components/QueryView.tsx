@@ -28,7 +28,7 @@ export function QueryView<Data>({
       </>
     );
   }
-  if (query.error && !query.isRefreshing) {
+  if (query.error) {
     return (
       <ErrorState
         message={getErrorMessage(query.error)}

@@ -1,5 +1,3 @@
-import { formatCount } from './common';
-
 export const insightText = {
   types: {
     feedback: 'Feedback',
@@ -23,8 +21,7 @@ export const insightText = {
     emptyTitle: 'No insights yet',
     emptyMessage:
       'Note feedback, competitor moves and stock as you see them. Your manager gets them once you have signal.',
-    photoCount: (count: number) => formatCount(count, 'photo', 'photos'),
-    loadOlder: 'Show older insights',
+    noMatchesMessage: 'None of these insights is of that type.',
   },
   form: {
     newTitle: 'New Insight',

@@ -1,4 +1,7 @@
+import { formatCount } from './common';
+
 export const photoText = {
+  count: (count: number) => formatCount(count, 'photo', 'photos'),
   fieldLabel: (count: number, maxCount: number) =>
     maxCount === 1 ? 'Photo (optional)' : `Photos · ${count} of ${maxCount}`,
   position: (position: number, count: number) =>

@@ -42,7 +42,6 @@ export const unsyncedText = {
     storeAdded: 'New store',
     storeEdited: 'Store edited',
     storeDeleted: 'Store deleted',
-    photoCount: (count: number) => formatCount(count, 'photo', 'photos'),
   },
   discardNew: {
     title: 'Discard this record?',

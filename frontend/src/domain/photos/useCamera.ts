@@ -8,6 +8,8 @@ import { useCameraFormHref } from './useCameraRecovery';
 export interface CameraOptions {
   /** Must persist the form's draft. */
   onBeforeCamera: () => Promise<void>;
+  /** True from the tap until the photo is stored. Saving the form meanwhile would omit the photo. */
+  onBusyChange: (isBusy: boolean) => void;
   onPhotoAdded: (photoId: string) => void;
 }
 
@@ -20,6 +22,7 @@ interface Camera {
 
 export function useCamera({
   onBeforeCamera,
+  onBusyChange,
   onPhotoAdded,
 }: CameraOptions): Camera {
   const { camera, photoFiles } = useAdapters();
@@ -39,6 +42,7 @@ export function useCamera({
 
   async function takePhoto(): Promise<void> {
     setStatus('busy');
+    onBusyChange(true);
     try {
       if ((await requestPermission()) === 'granted') {
         await Promise.all([
@@ -51,6 +55,7 @@ export function useCamera({
     } catch {
       setStatus('failed');
     }
+    onBusyChange(false);
     await cameraFormHref.clearDraft();
   }
 

@@ -28,7 +28,6 @@ export function combineQueries<Data extends Record<string, unknown>>(queries: {
     updatedAt: oldestUpdatedAt,
     error,
     isLoading: !hasData && !error,
-    isRefreshing: results.some(({ isRefreshing }) => isRefreshing),
     refresh: async () => {
       await Promise.all(results.map(({ refresh }) => refresh()));
     },

@@ -26,6 +26,11 @@ function normalizeError(error: RequestState['error']): ApiError | null {
     : createClientError('INTERNAL_ERROR', error.message ?? 'The query threw');
 }
 
+/** Ignores the failure of a request that was made offline, which no longer applies once online. */
+export function getOnlineError(error: RequestState['error']): ApiError | null {
+  return error?.code === 'OFFLINE' ? null : normalizeError(error);
+}
+
 /** Combines a request's state with its data into the result that the state components take. */
 export function useQueryResult<Data>(
   { error, isFetching, isUninitialized, refetch }: RequestState,
@@ -49,19 +54,15 @@ export function useQueryResult<Data>(
         updatedAt: null,
         error: settledError,
         isLoading: !settledError,
-        isRefreshing: false,
         refresh,
       };
     }
-    const requestError =
-      error?.code === 'OFFLINE' ? null : normalizeError(error);
     return {
       data,
       updatedAt:
         fetchedAtMs === undefined ? null : toTimestamp(new Date(fetchedAtMs)),
-      error: isOnline ? requestError : OFFLINE_ERROR,
+      error: isOnline ? getOnlineError(error) : OFFLINE_ERROR,
       isLoading: false,
-      isRefreshing: isFetching,
       refresh,
     };
   }, [data, error, fetchedAtMs, isFetching, isOnline, refresh]);

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import type { PagedQueryResult } from '../../services/api/queryResult';
 import { recordsApi } from '../../services/api/recordsApi';
 import type { LocalInsight } from '../../services/sync/recordTypes';
+import { getOnlineError } from '../queries/useQueryResult';
 import { useAppSelector } from '../useAppStore';
 import { useRecords } from './useRecords';
 
@@ -22,12 +23,13 @@ export function useInsightPages(): PagedQueryResult<LocalInsight> {
   const firstCursor = useAppSelector(
     (state) => state.records.downloads.insight?.nextCursor ?? null,
   );
-  const [downloadPage, { data: nextCursor = firstCursor, isFetching }] =
+  const [downloadPage, { data: nextCursor = firstCursor, error, isFetching }] =
     recordsApi.useLazyDownloadInsightPageQuery();
 
   return {
     ...query,
     data: insights,
+    error: query.error ?? getOnlineError(error),
     hasMore: nextCursor !== null,
     isLoadingMore: isFetching,
     loadMore: () => {

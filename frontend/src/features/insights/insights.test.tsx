@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { StatusBar } from 'expo-status-bar';
 import {
   buildInsight,
   buildRetailer,
@@ -7,6 +8,7 @@ import {
 import { FakeApiServer } from '../../../../dev/fakes/api/FakeApiServer';
 import { renderApp } from '../../../test/renderApp';
 import {
+  advanceTime,
   enterText,
   pressButton,
   selectOption,
@@ -94,6 +96,27 @@ describe('New Insight', () => {
     expect(screen.queryByLabelText('Take photo')).toBeNull();
   });
 
+  it.each([
+    [1_000, true],
+    [2_000, false],
+  ])(
+    '%i ms into a compression of 2 s has Save disabled: %s',
+    async (elapsedMs, disabled) => {
+      const { adapters } = await fillInsight();
+      adapters.camera.takePhoto = () =>
+        new Promise((resolve) =>
+          setTimeout(resolve, 2_000, 'file:///cache/capture.jpg'),
+        );
+      await pressButton('Take photo');
+
+      await advanceTime(elapsedMs);
+
+      expect(
+        screen.getByRole('button', { name: 'Save insight', disabled }),
+      ).toBeOnTheScreen();
+    },
+  );
+
   it('hides the photo option when the camera permission is denied', async () => {
     await renderApp('/insights/new', {
       deviceState: { cameraPermission: 'denied' },
@@ -137,6 +160,20 @@ describe('insight draft', () => {
 
     expect(screen.getByLabelText(TEXT_LABEL)).toHaveDisplayValue(TEXT);
     expect(screen.getByText('Photos · 1 of 3')).toBeOnTheScreen();
+  });
+
+  it('is ignored when its insight was saved and the draft could not be cleared', async () => {
+    await fillInsight({
+      adapters: { crashReporter: { reportError: jest.fn() } },
+    });
+    jest
+      .mocked(AsyncStorage.removeItem)
+      .mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+
+    await pressButton('Save insight');
+    await pressButton('New insight');
+
+    expect(screen.getByLabelText(TEXT_LABEL)).toHaveDisplayValue('');
   });
 
   it('is cleared by saving', async () => {
@@ -225,15 +262,31 @@ describe('Insight detail', () => {
     expect(screen.getByText('Synced')).toBeOnTheScreen();
     expect(screen.queryByText(/^(Edit|Delete)$/)).toBeNull();
   });
+});
 
-  it('pages through the photos in the viewer', async () => {
+describe('photo viewer', () => {
+  beforeEach(async () => {
     const server = new FakeApiServer();
     server.addRecords('insight', [
       buildInsight({ id: 'insight-1', photoIds: ['photo-1', 'photo-2'] }),
     ]);
     await renderApp('/insights/insight-1', { server });
-
     await pressButton('Open photo 1');
+  });
+
+  it('closes on Android Back', () => {
+    fireEvent(screen.getByText('Photo 1 of 2'), 'requestClose');
+
+    expect(screen.queryByText('Photo 1 of 2')).toBeNull();
+  });
+
+  it('has a light status bar in the light theme', () => {
+    expect(screen.UNSAFE_getAllByType(StatusBar).at(-1)?.props).toEqual({
+      style: 'light',
+    });
+  });
+
+  it('pages through the photos', async () => {
     await pressButton('Next photo');
 
     expect(screen.getByText('Photo 2 of 2')).toBeOnTheScreen();

@@ -10,7 +10,6 @@ export interface QueryResult<Data> {
   error: ApiError | null;
   /** True while there is neither `data` nor `error`. */
   isLoading: boolean;
-  isRefreshing: boolean;
   /** Never rejects: a failure appears in `error`. */
   refresh: () => Promise<void>;
 }

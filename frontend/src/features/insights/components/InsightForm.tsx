@@ -32,12 +32,19 @@ export function InsightForm({
     useInsightForm(options);
   const { fix } = useLocationState();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isAddingPhoto, setIsAddingPhoto] = useState(false);
   const distanceKm = retailer && findDistanceKm(fix, retailer);
 
   return (
     <Screen
       title={title}
-      bottomBar={<Button label={text.save} onPress={submitForm} />}
+      bottomBar={
+        <Button
+          label={text.save}
+          isDisabled={isAddingPhoto}
+          onPress={submitForm}
+        />
+      }
     >
       <FormBody submitCount={form.formState.submitCount}>
         {draftNotice}
@@ -60,6 +67,7 @@ export function InsightForm({
               maxCount={MAX_INSIGHT_PHOTOS}
               onChange={field.onChange}
               onBeforeCamera={() => options.saveDraft(form.getValues())}
+              onBusyChange={setIsAddingPhoto}
             />
           )}
         />

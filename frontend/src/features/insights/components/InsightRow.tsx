@@ -9,7 +9,7 @@ import { Touchable } from '../../../components/Touchable';
 import { useToday } from '../../../domain/clock/useToday';
 import { getInsightAppearance } from '../../../domain/insights/insightAppearance';
 import { listRecordPhotos } from '../../../domain/photos/recordPhotos';
-import { insightText } from '../../../locales/insights';
+import { photoText } from '../../../locales/photos';
 import type { LocalInsight } from '../../../services/sync/recordTypes';
 import { spacing } from '../../../theme/metrics';
 import { formatDateTime } from '../../../utils/dateFormat';
@@ -46,7 +46,7 @@ export const InsightRow = memo(function InsightRow({
         <AppText variant="caption" color="secondary">
           {joinCaption(
             formatDateTime(insight.createdAt, today),
-            photoCount > 0 && insightText.list.photoCount(photoCount),
+            photoCount > 0 && photoText.count(photoCount),
           )}
         </AppText>
       </Touchable>

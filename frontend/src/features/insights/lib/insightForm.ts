@@ -93,6 +93,6 @@ export function toEditableFields(
 }
 
 /** A draft without text or photos is not restored. */
-export function hasContent({ text, photos }: InsightFormValues): boolean {
+export function hasUserInput({ text, photos }: InsightFormValues): boolean {
   return text.trim() !== '' || photos.photoIds.length > 0;
 }

@@ -36,8 +36,9 @@ function InsightActions({ insightId }: { insightId: string }): ReactElement {
   const showToast = useToast();
 
   async function deleteInsight(): Promise<void> {
-    const undoWrite = await deleteRecord('insight', insightId);
+    // Leave first: once the record is gone, this screen shows "not found".
     navigateBack();
+    const undoWrite = await deleteRecord('insight', insightId);
     showToast({
       message: text.deleted,
       onUndo: () => runSave(() => writeRecords('insight', undoWrite)),

@@ -5,6 +5,7 @@ import { CardList } from '../../../components/CardList';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { EmptyState } from '../../../components/EmptyState';
 import { NoMatchesState } from '../../../components/NoMatchesState';
+import { PagedListFooter } from '../../../components/PagedListFooter';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { INSIGHT_TYPES } from '../../../domain/insights/insightAppearance';
@@ -57,19 +58,13 @@ export function InsightsScreen(): ReactElement {
             getKey={(insight) => insight.id}
             renderRow={(insight) => <InsightRow insight={insight} />}
             onRefresh={query.refresh}
-            footer={
-              query.hasMore && (
-                <Button
-                  variant="text"
-                  label={text.loadOlder}
-                  isLoading={query.isLoadingMore}
-                  onPress={query.loadMore}
-                />
-              )
-            }
+            footer={query.hasMore && <PagedListFooter query={query} />}
             empty={
               hasInsights ? (
-                <NoMatchesState onClear={() => setTypeFilter('all')} />
+                <NoMatchesState
+                  message={text.noMatchesMessage}
+                  onClear={() => setTypeFilter('all')}
+                />
               ) : (
                 <EmptyState
                   icon="bulb-outline"

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { FormBody } from '../../../components/FormBody';
@@ -45,6 +45,7 @@ export function StoreForm({
     clearDraft,
     onSaved,
   });
+  const [isAddingPhoto, setIsAddingPhoto] = useState(false);
   const isResubmission = editedStore?.serverCopy?.state === 'rejected';
 
   if (pinEditor.initialPositions) {
@@ -71,6 +72,7 @@ export function StoreForm({
       bottomBar={
         <Button
           label={isResubmission ? text.resubmit : text.save}
+          isDisabled={isAddingPhoto}
           onPress={() => form.handleSubmit(submitStore)()}
         />
       }
@@ -82,6 +84,7 @@ export function StoreForm({
           form={form}
           onOpenPinEditor={pinEditor.openEditor}
           onBeforeCamera={() => saveDraft(form.getValues())}
+          onCameraBusyChange={setIsAddingPhoto}
         />
       </FormBody>
       {duplicateWarning && <DuplicateSheet {...duplicateWarning} />}

@@ -16,12 +16,14 @@ interface StoreFormFieldsProps {
   form: UseFormReturn<StoreFormValues, unknown, ValidStoreValues>;
   onOpenPinEditor: (() => void) | null;
   onBeforeCamera: () => Promise<void>;
+  onCameraBusyChange: (isBusy: boolean) => void;
 }
 
 export function StoreFormFields({
   form,
   onOpenPinEditor,
   onBeforeCamera,
+  onCameraBusyChange,
 }: StoreFormFieldsProps): ReactElement {
   const { control } = form;
   const { data: retailers } = useRetailers();
@@ -69,6 +71,7 @@ export function StoreFormFields({
             maxCount={1}
             onChange={field.onChange}
             onBeforeCamera={onBeforeCamera}
+            onBusyChange={onCameraBusyChange}
           />
         )}
       />

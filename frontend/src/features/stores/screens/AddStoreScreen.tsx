@@ -1,8 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useDraft } from '../../../domain/drafts/useDraft';
-import { selectRecord } from '../../../domain/records/recordSelectors';
-import { useAppSelector } from '../../../domain/useAppStore';
+import { useNewRecordDraft } from '../../../domain/drafts/useNewRecordDraft';
 import { StoreForm } from '../components/StoreForm';
 import {
   createEmptyStoreValues,
@@ -11,16 +9,13 @@ import {
 } from '../lib/storeForm';
 
 export function AddStoreScreen(): ReactElement | null {
-  const { isLoaded, draft, saveDraft, clearDraft } = useDraft(
-    'store/new',
-    storeDraftSchema,
-  );
+  const { isLoaded, draft, saveDraft, clearDraft } = useNewRecordDraft({
+    type: 'store',
+    name: 'store/new',
+    schema: storeDraftSchema,
+    hasUserInput,
+  });
   const [initialValues] = useState(createEmptyStoreValues);
-  // The app can be killed after storing the record and before clearing its draft.
-  const isDraftSaved = useAppSelector(
-    (state) =>
-      draft !== null && selectRecord(state, 'store', draft.id) !== undefined,
-  );
 
   if (!isLoaded) {
     return null;
@@ -28,7 +23,7 @@ export function AddStoreScreen(): ReactElement | null {
   return (
     <StoreForm
       initialValues={initialValues}
-      draft={draft && hasUserInput(draft) && !isDraftSaved ? draft : null}
+      draft={draft}
       saveDraft={saveDraft}
       clearDraft={clearDraft}
       onSaved={() => router.dismissTo('/stores')}

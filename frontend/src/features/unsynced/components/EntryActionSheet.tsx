@@ -32,7 +32,7 @@ export function EntryActionSheet({
     actions.push({
       label: editLink.label,
       icon: 'create-outline',
-      onPress: () => router.push(editLink.href),
+      onPress: () => router.navigate(editLink.href),
     });
   }
   if (isDiscardable(entry)) {

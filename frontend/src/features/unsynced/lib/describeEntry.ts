@@ -3,6 +3,7 @@ import type { IconName } from '../../../components/Icon';
 import { getInsightAppearance } from '../../../domain/insights/insightAppearance';
 import { VISIT_APPEARANCE } from '../../../domain/visits/visitAppearance';
 import { commonText } from '../../../locales/common';
+import { photoText } from '../../../locales/photos';
 import { unsyncedText } from '../../../locales/unsynced';
 import type { UnsyncedEntry } from '../../../services/sync/recordEntry';
 import type {
@@ -35,7 +36,7 @@ function describeDeletion(title: string, summary: string): EntryDescription {
 }
 
 function describePhotos({ photoIds }: PhotoFields): string | null {
-  return photoIds.length > 0 ? recordText.photoCount(photoIds.length) : null;
+  return photoIds.length > 0 ? photoText.count(photoIds.length) : null;
 }
 
 function describeAttendance({
