@@ -16,6 +16,11 @@ const MAX_JSON_BODY_SIZE = '1mb';
 // A smaller body fits in TCP's initial window, so compressing it costs CPU and saves no round trip.
 const COMPRESSION_THRESHOLD = '8kb';
 const CORS_MAX_AGE_SECONDS = 7200;
+// The API serves no page, so its policy allows nothing. Helmet's default, made for pages, is 200 bytes longer.
+const CONTENT_SECURITY_POLICY = {
+  useDefaults: false,
+  directives: { defaultSrc: "'none'", frameAncestors: "'none'" },
+};
 
 /** The app revalidates its own cache by ETag; the phone's HTTP cache must not keep a second copy. */
 function disableHttpCaching(
@@ -33,7 +38,7 @@ export function configureApp(app: NestExpressApplication): void {
 
   app.set('trust proxy', config.trustedProxyCount);
   app.use(logRequest);
-  app.use(helmet());
+  app.use(helmet({ contentSecurityPolicy: CONTENT_SECURITY_POLICY }));
   app.use(disableHttpCaching);
   if (config.corsOrigins.length > 0) {
     app.enableCors({

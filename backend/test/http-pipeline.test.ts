@@ -60,6 +60,7 @@ describe('responses', () => {
     const response = await user.http.get('/insights');
 
     expect(response.headers).toMatchObject({
+      'content-security-policy': "default-src 'none';frame-ancestors 'none'",
       'x-content-type-options': 'nosniff',
       'cache-control': 'no-store',
     });
