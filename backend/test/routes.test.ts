@@ -43,6 +43,16 @@ describe('GET /routes', () => {
     ]);
   });
 
+  it('leaves out retailerIds with omitRetailerIds=true', async () => {
+    const user = await createSupervisor(server);
+    await createRoute(server, { userId: user.id, name: 'Adyar' });
+
+    const routes = await fetchJson(user, '/routes?omitRetailerIds=true');
+
+    expect(routes).toMatchObject([{ name: 'Adyar' }]);
+    expect(routes).not.toHaveProperty('0.retailerIds');
+  });
+
   it('orders routes by name without regard to case', async () => {
     const user = await createSupervisor(server);
     await createRoute(server, { userId: user.id, name: 'Mylapore' });

@@ -188,7 +188,6 @@ export function buildRoute(overrides: Partial<RouteDto> = {}): RouteDto {
     distributorId: null,
     salesmanId: null,
     salesmanName: null,
-    retailerIds: [],
     ...overrides,
   };
 }

@@ -7,6 +7,6 @@ export class RouteDto {
   salesmanId: string | null;
   salesmanName: string | null;
 
-  /** The route's active retailers. */
-  retailerIds: string[];
+  /** The route's active retailers. Absent only with omitRetailerIds. */
+  retailerIds?: string[];
 }

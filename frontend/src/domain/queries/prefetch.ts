@@ -3,6 +3,7 @@ import { revalidateResponse } from '../../services/api/cachedBaseQuery';
 import { api } from '../../services/api/generatedApi';
 import { pagedApi } from '../../services/api/pagedApi';
 import { recordsApi } from '../../services/api/recordsApi';
+import { ROUTE_LIST_ARGS } from '../../services/api/routeListArgs';
 import { RECORD_TYPES } from '../../services/sync/recordTypes';
 import type { UserServices } from '../../services/userServices';
 import { getMonth, type BusinessDate } from '../../utils/dates';
@@ -31,7 +32,7 @@ function prefetchSupervisorData(
       ),
     ),
     dispatch(endpoints.getDistributors.initiate(undefined, PREFETCH_OPTIONS)),
-    dispatch(endpoints.getRoutes.initiate(undefined, PREFETCH_OPTIONS)),
+    dispatch(endpoints.getRoutes.initiate(ROUTE_LIST_ARGS, PREFETCH_OPTIONS)),
     dispatch(endpoints.getStockists.initiate(undefined, PREFETCH_OPTIONS)),
     dispatch(endpoints.getSalesmen.initiate({ month }, PREFETCH_OPTIONS)),
     dispatch(endpoints.getOverview.initiate({ month }, PREFETCH_OPTIONS)),

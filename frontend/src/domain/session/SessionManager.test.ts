@@ -13,6 +13,7 @@ import {
   TestPhone,
 } from '../../../test/TestPhone';
 import { api } from '../../services/api/generatedApi';
+import { ROUTE_LIST_ARGS } from '../../services/api/routeListArgs';
 
 let server: FakeApiServer;
 let phone: TestPhone;
@@ -135,7 +136,8 @@ describe('when another user signs in', () => {
   it("shows neither the first user's records nor their cache", () => {
     expect(phone.getRecords('insight')).toEqual([]);
     expect(
-      api.endpoints.getRoutes.select()(phone.store.getState()).data,
+      api.endpoints.getRoutes.select(ROUTE_LIST_ARGS)(phone.store.getState())
+        .data,
     ).toBeUndefined();
   });
 

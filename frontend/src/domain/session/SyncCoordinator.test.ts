@@ -14,6 +14,7 @@ import {
   type TestPhone,
 } from '../../../test/TestPhone';
 import { api } from '../../services/api/generatedApi';
+import { ROUTE_LIST_ARGS } from '../../services/api/routeListArgs';
 
 let server: FakeApiServer;
 let phone: TestPhone;
@@ -28,9 +29,11 @@ beforeEach(async () => {
 
 /** Subscribes to the routes as an open screen does, and returns a function that reads them. */
 async function subscribeToRoutes() {
-  void phone.store.dispatch(api.endpoints.getRoutes.initiate());
+  void phone.store.dispatch(api.endpoints.getRoutes.initiate(ROUTE_LIST_ARGS));
   await advanceClock();
-  return () => api.endpoints.getRoutes.select()(phone.store.getState()).data;
+  return () =>
+    api.endpoints.getRoutes.select(ROUTE_LIST_ARGS)(phone.store.getState())
+      .data;
 }
 
 async function readRetailersOffline() {

@@ -12,6 +12,7 @@ import { useSearchResults } from '../../utils/useSearchResults';
 import { getRouteSearchText } from './searchText';
 import { TerritoryEmptyState } from './TerritoryEmptyState';
 import { useRoutesNearestFirst } from './useRoutesNearestFirst';
+import { useRetailersByRouteId } from './useTerritory';
 
 interface RouteListProps {
   /** Distances are measured from here. */
@@ -35,6 +36,7 @@ function RouteList({
 }: RouteListProps): ReactElement {
   const [searchText, setSearchText] = useState('');
   const query = useRoutesNearestFirst(origin);
+  const retailersByRouteId = useRetailersByRouteId();
   const matches = useSearchResults(
     query.data ?? [],
     getRouteSearchText,
@@ -59,7 +61,9 @@ function RouteList({
             renderRow={({ item: route, distanceKm }) => (
               <ListRow
                 title={route.name}
-                subtitle={territoryText.retailerCount(route.retailerIds.length)}
+                subtitle={territoryText.retailerCount(
+                  retailersByRouteId.get(route.id)?.length ?? 0,
+                )}
                 leading={
                   route.id === selectedRouteId ? (
                     <IconBadge icon="checkmark" />

@@ -6,6 +6,7 @@ import {
   type StockistDto,
 } from '../../services/api/generatedApi';
 import type { QueryResult } from '../../services/api/queryResult';
+import { ROUTE_LIST_ARGS } from '../../services/api/routeListArgs';
 import type { Month } from '../../utils/dates';
 import { useCachedQuery } from '../queries/useCachedQuery';
 import { groupRetailersByRoute, indexById } from './territoryIndexes';
@@ -13,7 +14,7 @@ import { groupRetailersByRoute, indexById } from './territoryIndexes';
 const NO_RETAILERS: readonly RetailerDto[] = [];
 
 export function useRoutes(): QueryResult<RouteDto[]> {
-  return useCachedQuery(api.endpoints.getRoutes, undefined);
+  return useCachedQuery(api.endpoints.getRoutes, ROUTE_LIST_ARGS);
 }
 
 export function useRetailers(): QueryResult<RetailerDto[]> {
@@ -42,8 +43,13 @@ export function useStockistsById(): ReadonlyMap<string, StockistDto> {
   return indexById(useStockists().data);
 }
 
+export function useRetailersByRouteId(): ReadonlyMap<
+  string,
+  readonly RetailerDto[]
+> {
+  return groupRetailersByRoute(useRetailers().data);
+}
+
 export function useRouteRetailers(routeId: string): readonly RetailerDto[] {
-  return (
-    groupRetailersByRoute(useRetailers().data).get(routeId) ?? NO_RETAILERS
-  );
+  return useRetailersByRouteId().get(routeId) ?? NO_RETAILERS;
 }

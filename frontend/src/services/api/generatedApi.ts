@@ -226,7 +226,12 @@ const injectedRtkApi = api
         providesTags: ['retailers'],
       }),
       getRoutes: build.query<GetRoutesApiResponse, GetRoutesApiArg>({
-        query: () => ({ url: `/routes` }),
+        query: (queryArg) => ({
+          url: `/routes`,
+          params: {
+            omitRetailerIds: queryArg.omitRetailerIds,
+          },
+        }),
         providesTags: ['routes'],
       }),
       getSalesmen: build.query<GetSalesmenApiResponse, GetSalesmenApiArg>({
@@ -463,7 +468,10 @@ export type GetRetailerHistoryApiArg = {
   limit?: number;
 };
 export type GetRoutesApiResponse = /** status 200  */ RouteDto[];
-export type GetRoutesApiArg = void;
+export type GetRoutesApiArg = {
+  /** For a client that has the retailers, which carry their routeId. */
+  omitRetailerIds?: boolean;
+};
 export type GetSalesmenApiResponse = /** status 200  */ SalesmanDto[];
 export type GetSalesmenApiArg = {
   /** Default: the current month in the company's time zone. */
@@ -969,8 +977,8 @@ export type RouteDto = {
   distributorId: string | null;
   salesmanId: string | null;
   salesmanName: string | null;
-  /** The route's active retailers. */
-  retailerIds: string[];
+  /** The route's active retailers. Absent only with omitRetailerIds. */
+  retailerIds?: string[];
 };
 export type SalesmanDto = {
   id: string;

@@ -7,23 +7,25 @@ import { ListRow } from '../../../components/ListRow';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { routeText } from '../../../locales/routes';
 import { territoryText } from '../../../locales/territory';
-import type { RouteDto } from '../../../services/api/generatedApi';
+import type { RetailerDto, RouteDto } from '../../../services/api/generatedApi';
 import { formatDistance } from '../../../utils/geo';
 import type { WithDistance } from '../../../utils/nearestFirst';
 import { calculatePercent } from '../../../utils/percent';
 import { joinCaption } from '../../../utils/text';
 
 interface RouteRowProps extends WithDistance<RouteDto> {
+  retailers?: readonly RetailerDto[];
   visitedPartyIds: ReadonlySet<string>;
 }
 
 export const RouteRow = memo(function RouteRow({
   item: route,
   distanceKm,
+  retailers = [],
   visitedPartyIds,
 }: RouteRowProps): ReactElement {
-  const retailerCount = route.retailerIds.length;
-  const visitedCount = route.retailerIds.filter((id) =>
+  const retailerCount = retailers.length;
+  const visitedCount = retailers.filter(({ id }) =>
     visitedPartyIds.has(id),
   ).length;
   return (

@@ -10,6 +10,7 @@ import { getRouteSearchText } from '../../../domain/territory/searchText';
 import { TerritoryEmptyState } from '../../../domain/territory/TerritoryEmptyState';
 import { useRefreshWithFix } from '../../../domain/territory/useRefreshWithFix';
 import { useRoutesNearestFirst } from '../../../domain/territory/useRoutesNearestFirst';
+import { useRetailersByRouteId } from '../../../domain/territory/useTerritory';
 import { useVisitedPartyIds } from '../../../domain/visits/useVisitedPartyIds';
 import { routeText } from '../../../locales/routes';
 import { territoryText } from '../../../locales/territory';
@@ -22,6 +23,7 @@ export function RoutesScreen(): ReactElement {
   const { fix } = useCurrentLocation({ shouldAsk: true });
   const query = useRoutesNearestFirst(fix);
   const refresh = useRefreshWithFix(query.refresh);
+  const retailersByRouteId = useRetailersByRouteId();
   const visitedPartyIds = useVisitedPartyIds(getMonth(useToday()));
   const matches = useSearchResults(
     query.data ?? [],
@@ -46,7 +48,11 @@ export function RoutesScreen(): ReactElement {
             items={matches}
             getKey={({ item }) => item.id}
             renderRow={(entry) => (
-              <RouteRow {...entry} visitedPartyIds={visitedPartyIds} />
+              <RouteRow
+                {...entry}
+                retailers={retailersByRouteId.get(entry.item.id)}
+                visitedPartyIds={visitedPartyIds}
+              />
             )}
             header={
               matches.length > 0 && (

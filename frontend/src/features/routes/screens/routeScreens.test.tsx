@@ -14,12 +14,8 @@ import { enterText, pressButton } from '../../../../test/userActions';
 function createServer() {
   const server = new FakeApiServer();
   server.data.routes = [
-    buildRoute({ id: 'adyar', name: 'Adyar', retailerIds: ['kumar'] }),
-    buildRoute({
-      id: 'guindy',
-      name: 'Guindy',
-      retailerIds: ['anand', 'velan'],
-    }),
+    buildRoute({ id: 'adyar', name: 'Adyar' }),
+    buildRoute({ id: 'guindy', name: 'Guindy' }),
   ];
   server.data.retailers = [
     buildRetailer({
