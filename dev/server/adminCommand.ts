@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 import { BACKEND_DIRECTORY } from '../paths';
 import type { ServerEnvironment } from './serverEnvironment';
 
-const CLI_PATH = path.join(BACKEND_DIRECTORY, 'dist/cli.js');
+export const CLI_PATH = path.join(BACKEND_DIRECTORY, 'dist/cli.js');
 
 export function startAdminCommand(
   args: string[],

@@ -1,3 +1,6 @@
+import path from 'node:path';
+import { ROOT_DIRECTORY } from '../paths';
+
 export type ServerEnvironment = Record<string, string> &
   Record<
     'DATABASE_URL' | 'PHOTO_DIRECTORY' | keyof typeof DEVELOPMENT_SETTINGS,
@@ -16,4 +19,12 @@ export const DEVELOPMENT_SETTINGS = {
   COMPANY_CURRENCY: 'INR',
   COMPANY_LOCALE: 'en-IN',
   COMPANY_WEEKLY_OFF_DAY: 'sunday',
+};
+
+export const DEVELOPMENT_DATABASE_NAME = 'beatbook_dev';
+
+export const DEVELOPMENT_ENVIRONMENT = {
+  ...DEVELOPMENT_SETTINGS,
+  DATABASE_URL: `${LOCAL_POSTGRES_URL}/${DEVELOPMENT_DATABASE_NAME}`,
+  PHOTO_DIRECTORY: path.join(ROOT_DIRECTORY, 'dev/.data/photos'),
 };

@@ -12,9 +12,8 @@ import { seedEmptyDatabase } from '../seed/seedEmptyDatabase';
 import { runAdminCommand } from '../server/adminCommand';
 import { stopProcess, waitUntilServing } from '../server/apiServer';
 import {
-  DEVELOPMENT_SETTINGS,
+  DEVELOPMENT_ENVIRONMENT,
   FAKE_DMS_API_KEY,
-  LOCAL_POSTGRES_URL,
   type ServerEnvironment,
 } from '../server/serverEnvironment';
 import { TEST_LOGINS, TEST_PASSWORD } from '../testLogins';
@@ -60,9 +59,7 @@ async function startDevelopment(): Promise<void> {
   const ports = await getFreePorts();
   const dms = await startFakeDmsServer({ apiKey: FAKE_DMS_API_KEY });
   const environment: ServerEnvironment = {
-    ...DEVELOPMENT_SETTINGS,
-    DATABASE_URL: `${LOCAL_POSTGRES_URL}/beatbook_dev`,
-    PHOTO_DIRECTORY: path.join(ROOT_DIRECTORY, 'dev/.data/photos'),
+    ...DEVELOPMENT_ENVIRONMENT,
     CORS_ORIGINS: `http://localhost:${ports.preview},http://127.0.0.1:${ports.preview}`,
     DMS_BASE_URL: dms.url,
     DMS_API_KEY: FAKE_DMS_API_KEY,
