@@ -3,7 +3,7 @@ import type { AppDriver } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
 import type { TestServer } from '../support/TestServer';
 
-const PRESENT_WITH_TIME = /^Present · \d{1,2}:\d{2} [ap]m$/;
+const PRESENT_WITH_TIME = /^Present · \d{1,2}:\d{2}\s[ap]m$/;
 
 async function listAttendance(
   server: TestServer,

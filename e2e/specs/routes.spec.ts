@@ -34,8 +34,8 @@ test('acceptance check 7: a route at 2 km is listed before a route at 5 km', asy
   await app.getButton(/^Routes/).click();
 
   const rows = page.getByTestId('route-row');
-  await expect(rows.nth(0)).toContainText(/Temple Street.*2\.0 km/);
-  await expect(rows.nth(1)).toContainText(/Airport Road.*5\.0 km/);
+  await expect(rows.nth(0)).toContainText(/Temple Street.*2\.0\skm/);
+  await expect(rows.nth(1)).toContainText(/Airport Road.*5\.0\skm/);
 });
 
 test('Navigate opens the shop chosen among those at one coordinate', async ({

@@ -34,3 +34,20 @@ test('a sheet opens again after its backdrop dismissed it', async ({
 
   await expect(sheet).toBeInViewport();
 });
+
+test('a toast stays above stacked bottom buttons', async ({ app, page }) => {
+  await page.setViewportSize({ width: 280, height: 640 });
+  await app.signIn('supervisor');
+  await app.openScreen('/plan');
+
+  await app.getButton('Done: Anand Super Mart').click();
+
+  const undoBottom = await app
+    .getButton('Undo')
+    .evaluate((button) => button.getBoundingClientRect().bottom);
+  const upperButtonTop = await app
+    .getButton('Suggest visits')
+    .evaluate((button) => button.getBoundingClientRect().top);
+  expect(upperButtonTop).toBe(514);
+  expect(undoBottom).toBeLessThan(upperButtonTop);
+});

@@ -74,5 +74,5 @@ test("shows new attendance on the manager's open Home", async ({
     markedAt: toTimestamp(new Date()),
   });
 
-  await expect(row).toContainText(/Present \d{1,2}:\d{2} [ap]m/);
+  await expect(row).toContainText(/Present \d{1,2}:\d{2}\s[ap]m/);
 });

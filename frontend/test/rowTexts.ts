@@ -1,4 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
+import { NO_BREAK_SPACE } from '../src/utils/text';
 
 /** Excludes icons, which are text in the private use area. */
 const READABLE_TEXT = /[^\ue000-\uf8ff]/;
@@ -9,7 +10,10 @@ export function listRowTexts(testID: string) {
     within(row)
       .getAllByText(READABLE_TEXT)
       .map((text) =>
-        text.children.filter((child) => typeof child === 'string').join(''),
+        text.children
+          .filter((child) => typeof child === 'string')
+          .join('')
+          .replaceAll(NO_BREAK_SPACE, ' '),
       ),
   );
 }

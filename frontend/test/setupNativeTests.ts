@@ -19,9 +19,10 @@ jest.mock('react-native-reanimated/mock', () =>
 );
 
 // The real sheet opens and closes only after it has been measured.
-jest.mock('@gorhom/bottom-sheet', () =>
-  jest.requireActual<object>('@gorhom/bottom-sheet/mock'),
-);
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...jest.requireActual<object>('@gorhom/bottom-sheet/mock'),
+  ...jest.requireActual<object>('./bottomSheetMock'),
+}));
 
 // Jest has no layout engine, and FlashList renders only the rows that fit its measured size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

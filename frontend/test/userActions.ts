@@ -1,5 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import {
+  AppState,
+  type AppStateStatus,
+  BackHandler,
+  Platform,
+} from 'react-native';
 
 /** Each pass lets one render start the requests and storage reads that the next one displays. */
 const RENDER_PASS_COUNT = 6;
@@ -32,6 +37,29 @@ export function selectOption(name: string | RegExp) {
 export async function enterText(label: string | RegExp, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime();
+}
+
+/** Jest has no layout engine, so a test reports the height of `element` to the nearest `onLayout`. */
+export function reportHeight(
+  element: Parameters<typeof fireEvent>[0],
+  height: number,
+) {
+  fireEvent(element, 'layout', {
+    nativeEvent: { layout: { x: 0, y: 0, width: 100, height } },
+  });
+}
+
+/** Runs `openOverlay` as on Android, then presses Back. Resolves to whether the overlay consumed it. */
+export async function pressAndroidBackAfter(openOverlay: () => Promise<void>) {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openOverlay();
+  const handleBack = addEventListener.mock.lastCall?.[1];
+  addEventListener.mockRestore();
+  platform.restore();
+  return act(async () =>
+    handleBack?.({ type: 'hardwareBackPress', timeStamp: 0 }),
+  );
 }
 
 export const appStateListeners = new Set<(appState: AppStateStatus) => void>();

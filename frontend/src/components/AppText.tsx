@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { type ContentColor, getContentColor } from '../theme/themes';
@@ -8,6 +8,7 @@ import {
   typography,
 } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
+import { bindUnitsToNumbers } from '../utils/text';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -20,6 +21,7 @@ export function AppText({
   color = 'primary',
   align,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactElement {
   const theme = useTheme();
@@ -32,6 +34,10 @@ export function AppText({
         { color: getContentColor(theme, color), textAlign: align },
         style,
       ]}
-    />
+    >
+      {Children.map(children, (child) =>
+        typeof child === 'string' ? bindUnitsToNumbers(child) : child,
+      )}
+    </Text>
   );
 }

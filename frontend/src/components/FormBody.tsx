@@ -5,7 +5,7 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 
-import { BOTTOM_BAR_HEIGHT } from './BottomBar';
+import { DEFAULT_BOTTOM_BAR_HEIGHT } from './bottomBarHeight';
 import { useBodyPadding } from './useBodyPadding';
 import {
   InvalidFieldsContext,
@@ -33,7 +33,7 @@ export function FormBody({
   return (
     <KeyboardAwareScrollView
       ref={scrollRef}
-      bottomOffset={BOTTOM_BAR_HEIGHT + FIELD_ERROR_HEIGHT}
+      bottomOffset={DEFAULT_BOTTOM_BAR_HEIGHT + FIELD_ERROR_HEIGHT}
       keyboardShouldPersistTaps="handled"
     >
       <View

@@ -21,6 +21,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { IsInSheetContext } from './Input';
 import { useSheetStyles } from './Sheet.styles';
+import { useSheetStack } from './SheetProvider';
 import { useHideToastOnMount } from './ToastProvider';
 import { useAndroidBack } from './useAndroidBack';
 
@@ -62,6 +63,7 @@ function OpenSheet({
   const styles = useSheetStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const { isCovered } = useSheetStack();
   const isTall = size === 'tall';
 
   useEffect(() => {
@@ -83,7 +85,10 @@ function OpenSheet({
     <View
       role="dialog"
       aria-label={title}
+      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
       onAccessibilityEscape={onClose}
+      // The content outlives OpenSheet while it slides out; a second tap must not repeat its action.
+      onStartShouldSetResponderCapture={() => modalRef.current === null}
       style={[
         isTall && styles.tall,
         { paddingBottom: insets.bottom + spacing.xs },

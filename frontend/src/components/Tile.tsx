@@ -1,16 +1,28 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  useState,
+} from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { radius, spacing } from '../theme/metrics';
 import type { Tone } from '../theme/themes';
+import { MAX_FONT_SCALE, typography } from '../theme/typography';
+import { useRequiredContext } from '../utils/useRequiredContext';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import type { PressHandler } from './Touchable';
 
-/** At a font scale of 1. Below it, a title does not fit in half of the screen. */
-const MIN_TWO_COLUMN_WIDTH = 320;
+/** One line at the largest text size, plus rounding. Two lines exceed it at any text size. */
+const MAX_TITLE_LINE_HEIGHT = typography.label.lineHeight * MAX_FONT_SCALE + 1;
+
+const TileGridContext = createContext<{
+  isSingleColumn: boolean;
+  onTitleWrap: () => void;
+} | null>(null);
 
 interface TileProps {
   icon: IconName;
@@ -29,14 +41,23 @@ export function Tile({
   onPress,
   isWide = false,
 }: TileProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isFullWidth = isWide || width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  const { isSingleColumn, onTitleWrap } = useRequiredContext(
+    TileGridContext,
+    'TileGridContext',
+  );
+  const isFullWidth = isWide || isSingleColumn;
+
+  function handleTitleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    if (nativeEvent.layout.height > MAX_TITLE_LINE_HEIGHT) {
+      onTitleWrap();
+    }
+  }
 
   return (
     <Card onPress={onPress} style={[styles.tile, isFullWidth && styles.wide]}>
       <IconBadge icon={icon} size="tile" />
       <View style={styles.text}>
-        <AppText variant="label" numberOfLines={1}>
+        <AppText variant="label" onLayout={handleTitleLayout}>
           {title}
         </AppText>
         {caption !== undefined && (
@@ -56,8 +77,16 @@ export function Tile({
   );
 }
 
+/** Two columns, or one when a title does not fit on a line at the phone's width and text size. */
 export function TileGrid({ children }: PropsWithChildren): ReactElement {
-  return <View style={styles.grid}>{children}</View>;
+  const [isSingleColumn, setIsSingleColumn] = useState(false);
+  return (
+    <TileGridContext
+      value={{ isSingleColumn, onTitleWrap: () => setIsSingleColumn(true) }}
+    >
+      <View style={styles.grid}>{children}</View>
+    </TileGridContext>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -13,7 +13,6 @@ import {
   spacing,
 } from '../theme/metrics';
 import { AppText } from './AppText';
-import { BOTTOM_BAR_HEIGHT } from './BottomBar';
 import { Icon } from './Icon';
 import { type PressHandler, Touchable } from './Touchable';
 
@@ -33,10 +32,15 @@ export interface ToastOptions {
 
 interface ToastProps {
   options: ToastOptions;
+  bottomBarHeight: number;
   onHide: () => void;
 }
 
-export function Toast({ options, onHide }: ToastProps): ReactElement {
+export function Toast({
+  options,
+  bottomBarHeight,
+  onHide,
+}: ToastProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { message, tone = 'success', onUndo } = options;
@@ -61,7 +65,7 @@ export function Toast({ options, onHide }: ToastProps): ReactElement {
       style={[
         styles.container,
         !onUndo && styles.touchTransparent,
-        { bottom: insets.bottom + BOTTOM_BAR_HEIGHT + spacing.md },
+        { bottom: insets.bottom + bottomBarHeight + spacing.md },
       ]}
     >
       <Animated.View entering={FadeIn.duration(ANIMATION_DURATION_MS)}>

@@ -8,6 +8,10 @@ import {
 } from 'react';
 
 import { useRequiredContext } from '../utils/useRequiredContext';
+import {
+  DEFAULT_BOTTOM_BAR_HEIGHT,
+  ReportBottomBarHeightContext,
+} from './bottomBarHeight';
 import { Toast, type ToastOptions } from './Toast';
 
 type ShowToast = (options: ToastOptions) => void;
@@ -31,12 +35,23 @@ export function useHideToastOnMount(): void {
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [bottomBarHeight, setBottomBarHeight] = useState(
+    DEFAULT_BOTTOM_BAR_HEIGHT,
+  );
   const hideToast = useCallback(() => setToast(null), []);
 
   return (
     <ToastContext value={setToast}>
-      {children}
-      {toast && <Toast options={toast} onHide={hideToast} />}
+      <ReportBottomBarHeightContext value={setBottomBarHeight}>
+        {children}
+      </ReportBottomBarHeightContext>
+      {toast && (
+        <Toast
+          options={toast}
+          bottomBarHeight={bottomBarHeight}
+          onHide={hideToast}
+        />
+      )}
     </ToastContext>
   );
 }

@@ -1,16 +1,24 @@
 import { render, screen } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
-import { BackHandler, Platform, Text } from 'react-native';
+import { Text } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import { advanceTime, pressButton } from '../../test/userActions';
+import {
+  advanceTime,
+  pressAndroidBackAfter,
+  pressButton,
+  reportHeight,
+} from '../../test/userActions';
 import { TodayContext } from '../domain/clock/useToday';
 import type { ApiError } from '../services/api/apiError';
 import type { QueryResult } from '../services/api/queryResult';
 import { Button } from './Button';
+import { DatePicker } from './DatePicker';
 import { MonthPicker } from './MonthPicker';
 import { QueryView } from './QueryView';
-import { Sheet } from './Sheet';
+import { Sheet, type SheetProps } from './Sheet';
+import { SheetProvider } from './SheetProvider';
+import { Tile, TileGrid } from './Tile';
 import type { ToastOptions } from './Toast';
 import { ToastProvider, useToast } from './ToastProvider';
 
@@ -30,7 +38,9 @@ function Providers({ children }: PropsWithChildren) {
   return (
     <SafeAreaInsetsContext value={INSETS}>
       <TodayContext value="2027-01-21">
-        <ToastProvider>{children}</ToastProvider>
+        <ToastProvider>
+          <SheetProvider>{children}</SheetProvider>
+        </ToastProvider>
       </TodayContext>
     </SafeAreaInsetsContext>
   );
@@ -48,7 +58,6 @@ describe('QueryView', () => {
       updatedAt: null,
       error: null,
       isLoading: false,
-      isRefreshing: false,
       refresh: jest.fn(),
       ...overrides,
     };
@@ -136,24 +145,83 @@ describe('Toast', () => {
   });
 });
 
-describe('Sheet', () => {
-  it('closes on Android Back and consumes the event', async () => {
-    const platform = jest.replaceProperty(Platform, 'OS', 'android');
-    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
-    const onClose = jest.fn();
+describe('DatePicker', () => {
+  it('opens on the month of minDate when today precedes it', async () => {
     await renderComponent(
-      <Sheet isOpen title="Skip this visit?" onClose={onClose}>
-        <Text>Reason</Text>
-      </Sheet>,
+      <DatePicker value={null} minDate="2027-02-01" onChange={jest.fn()} />,
     );
-    platform.restore();
 
-    const isConsumed = addEventListener.mock.lastCall?.[1]({
-      type: 'hardwareBackPress',
-      timeStamp: 0,
-    });
+    expect(screen.getByText('February 2027')).toBeOnTheScreen();
+  });
+});
+
+describe('TileGrid', () => {
+  it.each([
+    ['one line at 150%', 28.5, '45%'],
+    ['two lines at 100%', 38, '100%'],
+  ] as const)(
+    'with a title of %s (height %d) gives the other tiles a width of %s',
+    async (_description, titleHeight, flexBasis) => {
+      await renderComponent(
+        <TileGrid>
+          <Tile icon="map-outline" title="Routes" onPress={jest.fn()} />
+          <Tile icon="grid-outline" title="Dashboards" onPress={jest.fn()} />
+        </TileGrid>,
+      );
+
+      reportHeight(screen.getByText('Dashboards'), titleHeight);
+
+      expect(screen.getByRole('button', { name: 'Routes' })).toHaveStyle({
+        flexBasis,
+      });
+    },
+  );
+});
+
+describe('Sheet', () => {
+  function createSheet(title: string, props: Partial<SheetProps> = {}) {
+    return (
+      <Sheet isOpen title={title} onClose={jest.fn()} {...props}>
+        <Text>Reason</Text>
+      </Sheet>
+    );
+  }
+
+  it('closes on Android Back and consumes the event', async () => {
+    const onClose = jest.fn();
+
+    const isConsumed = await pressAndroidBackAfter(() =>
+      renderComponent(createSheet('Add visit', { onClose })),
+    );
 
     expect(isConsumed).toBe(true);
     expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    ['screen', <Text key="screen">Covered</Text>],
+    ['sheet', createSheet('Covered')],
+  ])(
+    'hides the %s behind it from TalkBack',
+    async (_description, coveredElement) => {
+      await renderComponent(
+        <>
+          {coveredElement}
+          {createSheet('Choose a date')}
+        </>,
+      );
+
+      // Queries skip the elements that are hidden from screen readers.
+      expect(screen.queryByText('Covered')).toBeNull();
+      expect(screen.getByText('Choose a date')).toBeOnTheScreen();
+    },
+  );
+
+  it('exposes the screen again once it has closed', async () => {
+    await renderComponent(createSheet('Add visit'));
+
+    screen.rerender(<Text>Journey Plan</Text>);
+
+    expect(screen.getByText('Journey Plan')).toBeOnTheScreen();
   });
 });

@@ -34,6 +34,7 @@ export const homeText = {
     withinLimit: 'None over limit',
     storesFailed: (count: number) => `${count} failed`,
     storesPending: (count: number) => `${count} pending`,
+    storesRejected: (count: number) => `${count} rejected`,
     noOpenStores: 'Pin a new shop',
     nextDayOff: (status: string, date: string) => `${status} on ${date}`,
     noDayOff: 'Plan your leave',

@@ -14,7 +14,7 @@ function createTextStyle(
   fontSize: number,
   lineHeight: number,
   weight: keyof typeof fontFamilies,
-): TextStyle {
+): TextStyle & { lineHeight: number } {
   return {
     fontSize,
     lineHeight,

@@ -1,4 +1,5 @@
 import { commonText } from '../locales/common';
+import { NO_BREAK_SPACE } from './text';
 
 export interface MoneyFormatter {
   /** The exact amount: "₹8,64,000", "−₹10,000.50". */
@@ -9,7 +10,6 @@ export interface MoneyFormatter {
 }
 
 const MINUS_SIGN = '\u2212';
-const NO_BREAK_SPACE = '\u00A0';
 const LAST_DIGIT_PATTERN = /\d(?=\D*$)/;
 const SOUTH_ASIAN_LOCALE_PATTERN = /-(IN|BD|PK|NP|LK|BT)\b/i;
 const MIN_COMPACT_AMOUNT = 100_000;

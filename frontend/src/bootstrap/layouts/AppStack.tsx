@@ -12,6 +12,8 @@ export function AppStack({ children }: PropsWithChildren): ReactElement {
     <Stack
       screenOptions={{
         headerShown: false,
+        // The iOS 26 default, a back swipe from anywhere, competes with row swipes and map pans.
+        fullScreenGestureEnabled: false,
         animation: isMotionReduced ? 'none' : 'default',
         contentStyle: { backgroundColor: colors.background },
       }}

@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ConfirmProvider } from '../../components/ConfirmProvider';
+import { SheetProvider } from '../../components/SheetProvider';
 import { MarkPresentProvider } from '../../domain/attendance/MarkPresentProvider';
 import { useSession } from '../../domain/session/useSession';
 import { AppStack } from './AppStack';
@@ -16,7 +16,7 @@ export function SignedInLayout(): ReactElement | null {
   return (
     <ConfirmProvider>
       <MarkPresentProvider>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <AppStack>
             <Stack.Protected guard={!user.mustChangePassword}>
               <Stack.Screen name="index" />
@@ -31,7 +31,7 @@ export function SignedInLayout(): ReactElement | null {
             </Stack.Protected>
             <Stack.Screen name="change-password" />
           </AppStack>
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </MarkPresentProvider>
     </ConfirmProvider>
   );

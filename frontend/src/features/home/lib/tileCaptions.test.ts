@@ -54,6 +54,10 @@ describe('getStoresCaption', () => {
     });
   });
 
+  it('counts rejected stores when none is pending', () => {
+    expect(getStoresCaption(['synced', 'rejected']).text).toBe('1 rejected');
+  });
+
   it('reports failed uploads before pending stores', () => {
     expect(getStoresCaption(['pending', 'failed'])).toEqual({
       text: '1 failed',

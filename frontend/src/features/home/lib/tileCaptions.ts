@@ -67,9 +67,12 @@ export function getStoresCaption(
   if (statuses.includes('failed')) {
     return { text: tiles.storesFailed(countStores('failed')), tone: 'danger' };
   }
+  if (statuses.includes('pending')) {
+    return { text: tiles.storesPending(countStores('pending')) };
+  }
   return {
-    text: statuses.includes('pending')
-      ? tiles.storesPending(countStores('pending'))
+    text: statuses.includes('rejected')
+      ? tiles.storesRejected(countStores('rejected'))
       : tiles.noOpenStores,
   };
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   buildAttendance,
@@ -12,6 +12,7 @@ import { FakeApiServer } from '../../../../../dev/fakes/api/FakeApiServer';
 import { renderApp } from '../../../../test/renderApp';
 import {
   advanceTime,
+  pressAndroidBackAfter,
   pressButton,
   setAppState,
 } from '../../../../test/userActions';
@@ -168,6 +169,29 @@ describe('the drawer', () => {
     await pressButton('Settings');
 
     expect(app.getUrl()).toBe('/settings');
+  });
+
+  it('closes on Android Back and consumes the event', async () => {
+    await renderApp('/');
+
+    const isConsumed = await pressAndroidBackAfter(() =>
+      pressButton('Open menu'),
+    );
+
+    expect(isConsumed).toBe(true);
+    expect(screen.queryByLabelText('Menu')).toBeNull();
+  });
+
+  it('cancels the sign-out dialog on Android Back', async () => {
+    await renderApp('/');
+    await pressButton('Open menu');
+    await pressButton('Sign out');
+
+    fireEvent(screen.getByText('Sign out?'), 'requestClose');
+    await advanceTime();
+
+    expect(screen.queryByText('Sign out?')).toBeNull();
+    expect(screen.getByLabelText('Menu')).toBeOnTheScreen();
   });
 
   it('warns of unsynced records before signing out', async () => {
