@@ -7,7 +7,7 @@ import {
 } from 'axios';
 import type { Random } from './Random';
 
-const FATE_WEIGHTS = {
+const OUTCOME_WEIGHTS = {
   deliver: 10,
   dropRequest: 2,
   dropResponse: 3,
@@ -17,7 +17,7 @@ const FATE_WEIGHTS = {
   captivePortal: 1,
 };
 
-type Fate = keyof typeof FATE_WEIGHTS;
+type RequestOutcome = keyof typeof OUTCOME_WEIGHTS;
 
 const sendToServer = getAdapter('http');
 
@@ -71,9 +71,9 @@ export class SimulatedNetwork {
     return items.splice(this.random.getInteger(0, items.length - 1), 1)[0];
   }
 
-  private pickFate(): Fate {
+  private pickOutcome(): RequestOutcome {
     if (this.mode === 'faulty') {
-      return this.random.pickWeighted(FATE_WEIGHTS);
+      return this.random.pickWeighted(OUTCOME_WEIGHTS);
     }
     return this.mode === 'outage' ? 'dropRequest' : 'deliver';
   }
@@ -82,30 +82,30 @@ export class SimulatedNetwork {
   private async transferRequest(
     config: InternalAxiosRequestConfig,
   ): Promise<AxiosResponse | null> {
-    const fate = this.pickFate();
+    const outcome = this.pickOutcome();
     this.requestCount += 1;
-    this.faultCount += fate === 'deliver' ? 0 : 1;
+    this.faultCount += outcome === 'deliver' ? 0 : 1;
     const response =
-      fate === 'deliver' || fate === 'dropResponse'
+      outcome === 'deliver' || outcome === 'dropResponse'
         ? await sendToServer(config)
         : null;
     this.logEvent(
-      `  ${fate} ${describeRequest(config)} -> ${response?.status ?? 'not processed'}`,
+      `  ${outcome} ${describeRequest(config)} -> ${response?.status ?? 'not processed'}`,
     );
 
-    if (fate === 'delayRequest') {
+    if (outcome === 'delayRequest') {
       this.delayedRequests.push(config);
     }
-    if (fate === 'serverError' || fate === 'captivePortal') {
+    if (outcome === 'serverError' || outcome === 'captivePortal') {
       return {
-        status: fate === 'serverError' ? 500 : 200,
+        status: outcome === 'serverError' ? 500 : 200,
         data: '<html></html>',
         statusText: '',
         headers: {},
         config,
       };
     }
-    return fate === 'deliver' ? response : null;
+    return outcome === 'deliver' ? response : null;
   }
 }
 

@@ -96,7 +96,7 @@ const CAPACITY_RELEASES: Record<
 };
 
 for (const [name, createRelease] of Object.entries(CAPACITY_RELEASES)) {
-  test(`syncs an addition to a full day that was stored before the ${name} that makes room`, async ({
+  test(`syncs an addition to a full day that was stored before the ${name} that frees capacity`, async ({
     server,
   }) => {
     const date = addDaysToDate(getToday(), 1);

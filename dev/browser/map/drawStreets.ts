@@ -55,9 +55,12 @@ function listBlocks({ region, size }: MapCanvas, spacing: number): Block[] {
     return [];
   }
   const listIndexes = (center: number, delta: number): number[] => {
-    const reach = Math.ceil((delta / 2 + 0.002) / spacing) + 1;
-    const firstIndex = Math.floor(center / spacing) - reach;
-    return Array.from({ length: 2 * reach + 1 }, (_, i) => firstIndex + i);
+    const blockRadius = Math.ceil((delta / 2 + 0.002) / spacing) + 1;
+    const firstIndex = Math.floor(center / spacing) - blockRadius;
+    return Array.from(
+      { length: 2 * blockRadius + 1 },
+      (_, i) => firstIndex + i,
+    );
   };
   return listIndexes(region.lat, region.latDelta).flatMap((row) =>
     listIndexes(region.lng, region.lngDelta).map((column) => ({

@@ -26,7 +26,7 @@ const rootReducer = combineSlices(
 );
 
 export type RootState = ReturnType<typeof rootReducer>;
-export type AppDispatch = ThunkDispatch<RootState, QueryContext, UnknownAction>;
+type AppDispatch = ThunkDispatch<RootState, QueryContext, UnknownAction>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 export function createAppStore(queryContext: QueryContext): AppStore {

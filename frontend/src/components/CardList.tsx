@@ -35,7 +35,7 @@ interface CardListProps<Item> extends ListProps<Item> {
 }
 
 // FlashList follows the first visible row by default, which scrolls a re-sorted or filtered list away from its top.
-export const NO_SCROLL_ANCHORING = { disabled: true };
+const NO_SCROLL_ANCHORING = { disabled: true };
 
 export function CardList<Item>({
   items,

@@ -1,15 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
 import { useToday } from '../domain/clock/useToday';
-import { getMonth, type BusinessDate } from '../utils/dates';
+import { getMonth, type BusinessDate, type DateRange } from '../utils/dates';
 import { MonthGrid } from './MonthGrid';
 import type { DayAppearance } from './MonthGridCell';
-
-/** Both ends are included. */
-export interface DateRange {
-  from: BusinessDate;
-  to: BusinessDate;
-}
 
 export interface PickerOptions {
   minDate?: BusinessDate;
@@ -67,6 +61,16 @@ export function DateRangePicker({
   return <PickerGrid {...options} selection={value} onDayPress={selectDate} />;
 }
 
+function clampDate(
+  date: BusinessDate,
+  { minDate = date, maxDate = date }: PickerOptions,
+): BusinessDate {
+  if (date < minDate) {
+    return minDate;
+  }
+  return date > maxDate ? maxDate : date;
+}
+
 function PickerGrid({
   selection,
   onDayPress,
@@ -75,11 +79,13 @@ function PickerGrid({
   getDayAppearance,
 }: PickerGridProps): ReactElement {
   const today = useToday();
-  const [month, setMonth] = useState(getMonth(selection?.from ?? today));
+  const [month, setMonth] = useState(
+    getMonth(clampDate(selection?.from ?? today, { minDate, maxDate })),
+  );
 
   function getPickerAppearance(date: BusinessDate): DayAppearance {
     const appearance = getDayAppearance?.(date);
-    if (date < (minDate ?? date) || date > (maxDate ?? date)) {
+    if (clampDate(date, { minDate, maxDate }) !== date) {
       return { isDisabled: true, caption: appearance && '' };
     }
     if (!selection || date < selection.from || date > selection.to) {

@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Handles the Android Back button while `isEnabled`. The handler enabled last takes precedence. */
-export function useAndroidBack(onBack: () => void, isEnabled = true): void {
+/** Handles the Android Back button while the caller is mounted. The handler mounted last takes precedence. */
+export function useAndroidBack(onBack: () => void): void {
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') {
+    if (Platform.OS !== 'android') {
       return undefined;
     }
     const subscription = BackHandler.addEventListener(
@@ -17,5 +17,5 @@ export function useAndroidBack(onBack: () => void, isEnabled = true): void {
       },
     );
     return () => subscription.remove();
-  }, [isEnabled]);
+  }, []);
 }

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import { commonText } from '../locales/common';
+import { errorText } from '../locales/errors';
 import { useToast } from './ToastProvider';
 
 /** Returns a function that runs a local write and shows a toast if it fails. It never rejects. */
@@ -13,7 +13,7 @@ export function useSaveAction(): (
       try {
         await save();
       } catch {
-        showToast({ message: commonText.saveFailed, tone: 'danger' });
+        showToast({ message: errorText.STORAGE_FAILED, tone: 'danger' });
       }
     },
     [showToast],

@@ -3,14 +3,12 @@ import { useSessionActions } from '../domain/session/useSessionActions';
 import { useAppSelector } from '../domain/useAppStore';
 import { navigationText } from '../locales/navigation';
 import { useConfirm } from './ConfirmProvider';
-import { useToast } from './ToastProvider';
 
 /** Returns a function that asks for confirmation, warning of unsynced records, and then signs out. */
 export function useSignOut(): () => Promise<void> {
   const { signOut } = useSessionActions();
   const unsyncedCount = useAppSelector(selectUnsyncedCount);
   const confirmAction = useConfirm();
-  const showToast = useToast();
   const text = navigationText.signOut;
 
   return async () => {
@@ -22,9 +20,7 @@ export function useSignOut(): () => Promise<void> {
       isDestructive: unsyncedCount > 0,
     });
     if (isConfirmed) {
-      await signOut().catch(() =>
-        showToast({ message: text.failed, tone: 'danger' }),
-      );
+      await signOut();
     }
   };
 }

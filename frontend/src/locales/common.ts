@@ -21,7 +21,6 @@ export const commonText = {
   tryAgain: 'Try again',
   undo: 'Undo',
   loading: 'Loading',
-  saveFailed: 'Could not save on this phone. Free up some space and try again.',
   search: {
     open: 'Search',
     close: 'Close search',

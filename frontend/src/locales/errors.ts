@@ -11,7 +11,7 @@ export const errorText = {
   PHOTO_FILE_MISSING:
     'A photo is no longer on this phone. Remove it or take it again.',
   STORAGE_FAILED:
-    'Could not save on this phone. Free some space and try again.',
+    'Could not save on this phone. Free up some space and try again.',
 
   BAD_REQUEST: INVALID_INPUT,
   VALIDATION_FAILED: INVALID_INPUT,

@@ -31,7 +31,6 @@ export const navigationText = {
     message: 'You will need a connection to sign in again.',
     unsyncedMessage: (count: number) =>
       `${formatCount(count, 'record has', 'records have')} not been uploaded yet. Unsynced records stay on this phone and upload when you sign in again.`,
-    failed: 'Could not sign out. Try again.',
   },
   wrongClock: {
     title: (duration: string, isAhead: boolean) =>

@@ -16,6 +16,9 @@ export type Month = string;
 /** An ISO 8601 instant with a UTC offset. */
 export type Timestamp = string;
 
+/** Both ends are included. */
+export type DateRange = Record<'from' | 'to', BusinessDate>;
+
 export function toBusinessDate(instant: Date | Timestamp): BusinessDate {
   const date = typeof instant === 'string' ? parseISO(instant) : instant;
   return formatISO(date, { representation: 'date' });

@@ -2,13 +2,12 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { RootState } from '../../bootstrap/createAppStore';
 import { isUnsynced } from '../../services/sync/recordEntry';
 import { toLocalRecord } from '../../services/sync/recordFields';
-import type { DateRange } from '../../services/sync/recordRanges';
 import {
   RECORD_TYPES,
   type LocalRecord,
   type RecordType,
 } from '../../services/sync/recordTypes';
-import type { BusinessDate } from '../../utils/dates';
+import type { BusinessDate, DateRange } from '../../utils/dates';
 import type { EntriesByDate, EntriesByKey } from './recordsSlice';
 
 const NO_ENTRIES = {};
@@ -103,5 +102,5 @@ export const selectUnsyncedEntries = createSelector(
 );
 
 export function selectUnsyncedCount(state: RootState): number {
-  return selectUnsyncedEntries(state).length;
+  return state.records.unsyncedCount;
 }

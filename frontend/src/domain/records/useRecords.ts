@@ -2,10 +2,8 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { shallowEqual } from 'react-redux';
 import type { QueryResult } from '../../services/api/queryResult';
 import { recordsApi } from '../../services/api/recordsApi';
-import {
-  toWholeMonths,
-  type DateRange,
-} from '../../services/sync/recordRanges';
+import { toWholeMonths } from '../../services/sync/recordRanges';
+import type { DateRange } from '../../utils/dates';
 import {
   isDatedRecordType,
   type LocalRecord,

@@ -1,5 +1,5 @@
 import type { Downloader } from '../sync/Downloader';
-import type { DateRange } from '../sync/recordRanges';
+import type { DateRange } from '../../utils/dates';
 import type { DatedRecordType, RecordType } from '../sync/recordTypes';
 import {
   ApiRequestError,

@@ -1,7 +1,7 @@
 export const SCHEMA_VERSION_KEY = 'beatbook/schemaVersion';
 export const SESSION_KEY = 'beatbook/session';
 export const PREFERENCE_PREFIX = 'beatbook/preferences/';
-export const USERS_PREFIX = 'beatbook/users/';
+const USERS_PREFIX = 'beatbook/users/';
 
 type UserNamespace =
   'records' | 'corruptRecords' | 'downloads' | 'responses' | 'drafts';

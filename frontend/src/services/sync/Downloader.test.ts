@@ -27,7 +27,7 @@ function addInsights(count: number, createdAt: string) {
   );
 }
 
-it('brings attendance, the plan, insights and stores to a new phone at sign-in', async () => {
+it('downloads attendance, the plan, insights and stores to a new phone at sign-in', async () => {
   server.addRecords('attendance', [
     buildAttendance({ date: '2026-10-23' }),
     buildAttendance({ date: '2027-03-22' }),

@@ -1,5 +1,9 @@
 import { splitIntoBatches } from '../../utils/batches';
-import { toBusinessDate, type BusinessDate } from '../../utils/dates';
+import {
+  toBusinessDate,
+  type BusinessDate,
+  type DateRange,
+} from '../../utils/dates';
 import { isObject } from '../../utils/json';
 import { ApiRequestError, SIGNED_OUT_ERROR } from '../api/apiError';
 import { getRequestUrl } from '../api/getRequestUrl';
@@ -11,11 +15,7 @@ import {
 } from '../api/HttpClient';
 import type { Download, DownloadLog } from './DownloadLog';
 import { getDefinition } from './recordFields';
-import {
-  getHistoryStartDate,
-  listRecentRanges,
-  type DateRange,
-} from './recordRanges';
+import { getHistoryStartDate, listRecentRanges } from './recordRanges';
 import type { RecordStore } from './RecordStore';
 import type { DatedRecordType, RecordType, ServerRecord } from './recordTypes';
 import { applyDownload } from './serverTransitions';

@@ -153,7 +153,7 @@ describe('a refusal', () => {
     expect(phone.getRecords('visit')).toMatchObject([{ syncState: 'failed' }]);
   });
 
-  it('gives way to the last server copy on Discard', async () => {
+  it('is replaced by the last server copy on Discard', async () => {
     await phone.syncEngine.discardRecord('visit', 'visit-1');
 
     expect(phone.getRecords('visit')).toMatchObject([
@@ -181,7 +181,7 @@ describe('one record that always fails', () => {
     expect(phone.getRecords('visit')).toMatchObject([{ id: 'visit-1' }]);
   });
 
-  it('does not hold back the other visits of its batch', async () => {
+  it('does not block the other visits of its batch', async () => {
     server.addFault({
       isMatch: (request) => listVisitIds(request).includes('failing-visit'),
       status: 500,
@@ -228,7 +228,7 @@ describe.each(['visit', 'insight'] as const)(
       await saveMany(type, 200);
     });
 
-    it('stops at the first request and spends one attempt in all', () => {
+    it('stops at the first request and counts one attempt in total', () => {
       expect(phone.listUploads()).toHaveLength(1);
       expect(
         phone

@@ -5,15 +5,13 @@ import {
   getLastDateOfMonth,
   getMonth,
   type BusinessDate,
+  type DateRange,
   type Month,
 } from '../../utils/dates';
 import type { DatedRecordType } from './recordTypes';
 
 const HISTORY_DAY_COUNT = 90;
 const FUTURE_MONTH_COUNT = 18;
-
-/** Both ends are included. */
-export type DateRange = Record<'from' | 'to', BusinessDate>;
 
 /** The first date kept on the phone. It is the first of a month, so ETags last for a month. */
 export function getHistoryStartDate(today: BusinessDate): BusinessDate {

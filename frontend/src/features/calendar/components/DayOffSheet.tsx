@@ -1,16 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
 import { ATTENDANCE_APPEARANCE } from '../../../components/attendanceAppearance';
-import { Button } from '../../../components/Button';
-import { ButtonRow } from '../../../components/ButtonRow';
-import {
-  DateRangePicker,
-  type DateRange,
-} from '../../../components/DatePicker';
+import { DateRangePicker } from '../../../components/DatePicker';
+import type { DateRange } from '../../../utils/dates';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/Sheet';
 import { getLastPlannableDate } from '../../../domain/attendance/attendanceRules';
 import type { Plan } from '../../../domain/visits/plan';
+import { PlanFormButtons } from '../../../domain/visits/PlanFormButtons';
 import { useDayAppearance } from '../../../domain/visits/useDayAppearance';
 import { usePlanForm } from '../../../domain/visits/usePlanForm';
 import { calendarText } from '../../../locales/calendar';
@@ -94,19 +91,13 @@ function DayOffForm({
         getDayAppearance={getDayAppearance}
       />
       <PeriodNotice plan={plan} period={period} hasSelection={range !== null} />
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={commonText.cancel}
-          onPress={onClose}
-        />
-        <Button
-          label={commonText.save}
-          isDisabled={period.dates.length === 0}
-          isLoading={isSaving}
-          onPress={savePeriod}
-        />
-      </ButtonRow>
+      <PlanFormButtons
+        label={commonText.save}
+        isDisabled={period.dates.length === 0}
+        isLoading={isSaving}
+        onPress={savePeriod}
+        onCancel={onClose}
+      />
     </>
   );
 }

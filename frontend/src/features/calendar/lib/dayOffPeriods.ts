@@ -1,5 +1,4 @@
 import { ATTENDANCE_APPEARANCE } from '../../../components/attendanceAppearance';
-import type { DateRange } from '../../../components/DatePicker';
 import {
   createDayOffRecord,
   getLastPlannableDate,
@@ -13,12 +12,13 @@ import {
   addDaysToDate,
   listDates,
   type BusinessDate,
+  type DateRange,
 } from '../../../utils/dates';
 import { getDayStatus } from '../../../utils/workingDays';
 
 export const PLANNABLE_STATUSES = ['leave', 'weekoff'] as const;
 
-export type PlannableStatus = (typeof PLANNABLE_STATUSES)[number];
+type PlannableStatus = (typeof PLANNABLE_STATUSES)[number];
 
 export interface DayOffPeriod {
   status: PlannableStatus;

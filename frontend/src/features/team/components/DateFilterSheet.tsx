@@ -1,15 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { ChipGroup } from '../../../components/ChipGroup';
-import {
-  DateRangePicker,
-  type DateRange,
-} from '../../../components/DatePicker';
+import { DateRangePicker } from '../../../components/DatePicker';
 import { Sheet } from '../../../components/Sheet';
 import { getLastPlannableDate } from '../../../domain/attendance/attendanceRules';
 import { useToday } from '../../../domain/clock/useToday';
 import { teamText } from '../../../locales/team';
-import { addDaysToDate } from '../../../utils/dates';
+import { addDaysToDate, type DateRange } from '../../../utils/dates';
 import {
   DATE_RANGE_PRESETS,
   formatDateFilter,

@@ -1,4 +1,3 @@
-import type { DateRange } from '../../../components/DatePicker';
 import { formatDateSpan } from '../../../domain/visits/describeChange';
 import { teamText } from '../../../locales/team';
 import {
@@ -7,6 +6,7 @@ import {
   getLastDateOfMonth,
   getMonth,
   type BusinessDate,
+  type DateRange,
 } from '../../../utils/dates';
 
 export const DATE_RANGE_PRESETS = [
@@ -16,9 +16,9 @@ export const DATE_RANGE_PRESETS = [
   'thisMonth',
 ] as const;
 
-export type DateRangePreset = (typeof DATE_RANGE_PRESETS)[number];
+type DateRangePreset = (typeof DATE_RANGE_PRESETS)[number];
 
-/** A preset is kept by name, so that it moves on at midnight. */
+/** A preset is stored by name, so that its range follows `today` across midnight. */
 export type DateFilter = DateRangePreset | DateRange;
 
 /** Null means every date. */
