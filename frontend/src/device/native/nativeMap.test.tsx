@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
-import type { Ref } from 'react';
+import type * as React from 'react';
+import type * as ReactNative from 'react-native';
 import { Platform } from 'react-native';
 import type { MapMarker, MapViewProps } from '../map';
 import { nativeMap } from './nativeMap';
@@ -13,11 +14,9 @@ jest.mock('expo-constants', () => ({
 }));
 
 jest.mock('react-native-maps', () => {
-  const { useImperativeHandle } =
-    jest.requireActual<typeof import('react')>('react');
-  const { View } =
-    jest.requireActual<typeof import('react-native')>('react-native');
-  function MockMapView({ ref, ...props }: { ref: Ref<object> }) {
+  const { useImperativeHandle } = jest.requireActual<typeof React>('react');
+  const { View } = jest.requireActual<typeof ReactNative>('react-native');
+  function MockMapView({ ref, ...props }: { ref: React.Ref<object> }) {
     useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
     return <View testID="map" {...props} />;
   }
