@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { selectRecords } from '../../../domain/records/recordSelectors';
-import { useAppSelector } from '../../../domain/useAppStore';
+import { useAppStore } from '../../../domain/useAppStore';
 import type { Plan } from '../../../domain/visits/plan';
 import { usePlanForm } from '../../../domain/visits/usePlanForm';
 import type { RetailerDto } from '../../../services/api/generatedApi';
@@ -27,7 +27,7 @@ interface Suggestions {
   /** Null while drafting. */
   days: SuggestedDay[] | null;
   progressPercent: number;
-  /** The stops that the user unticked, by `getStopKey`. */
+  /** The stops that the user unchecked, by `getStopKey`. */
   excludedKeys: ReadonlySet<string>;
   toggleStop: (stopKey: string) => void;
   acceptedDays: SuggestedDay[];
@@ -45,9 +45,12 @@ export function useSuggestions(
 ): Suggestions {
   const { view, date } = usePlanParams();
   const { plan, isSaving, submitWrite } = usePlanForm('visit', currentPlan);
-  const stockReports = useAppSelector((state) =>
-    selectRecords(state, 'insight'),
-  );
+  const store = useAppStore();
+  // Read once: every sync attempt replaces the records, which would restart the draft under review.
+  const [initialRecords] = useState(() => ({
+    plan,
+    stockReports: selectRecords(store.getState(), 'insight'),
+  }));
   const [settings, setSettings] = useState(() =>
     getDefaultSettings(plan, view, date),
   );
@@ -55,13 +58,12 @@ export function useSuggestions(
 
   const request = useMemo(
     () => ({
-      plan,
+      ...initialRecords,
       retailers,
-      stockReports,
       dates: listPeriodDates(settings),
       visitsPerDay: settings.visitsPerDay,
     }),
-    [plan, retailers, stockReports, settings],
+    [initialRecords, retailers, settings],
   );
   const { days, progressPercent } = useSuggestedDays(request);
   const acceptedDays = (days ?? [])
