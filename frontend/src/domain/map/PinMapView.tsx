@@ -20,7 +20,7 @@ import type { MapPin } from './mapPin';
 import { SharedPositionSheet } from './SharedPositionSheet';
 import { useMapCamera } from './useMapCamera';
 
-/** Markers are mounted this far beyond each edge, as a share of the view, so a short pan finds them in place. */
+/** Markers are mounted this far beyond each edge, as a share of the view, so that they already exist after a short pan. */
 const MARKER_OVERSCAN = 0.25;
 
 export interface PinMapViewProps {
@@ -62,7 +62,7 @@ export function PinMapView({
     [isClustered, pins, clusterSpacing],
   );
 
-  function centerOn({ lat, lng }: Coordinates): void {
+  function centerCamera({ lat, lng }: Coordinates): void {
     moveCamera({ ...region, lat, lng });
   }
 
@@ -71,7 +71,7 @@ export function PinMapView({
     setRevealedPinId(selectedPinId);
     const selectedPin = pins.find((pin) => pin.id === selectedPinId);
     if (selectedPin && !isInRegion(selectedPin, region)) {
-      centerOn(selectedPin);
+      centerCamera(selectedPin);
     }
   }
 
@@ -114,7 +114,7 @@ export function PinMapView({
           <IconButton
             icon="locate-outline"
             label={mapText.showMyPosition}
-            onPress={() => centerOn(fix)}
+            onPress={() => centerCamera(fix)}
           />
         )}
         {!isFitted && (

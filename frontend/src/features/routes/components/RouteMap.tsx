@@ -80,7 +80,7 @@ export function RouteMap({
             destination.distanceKm !== null &&
               formatDistance(destination.distanceKm),
           )}
-          onPress={() => router.push(`/retailers/${destination.item.id}`)}
+          onPress={() => router.navigate(`/retailers/${destination.item.id}`)}
         />
       );
     }

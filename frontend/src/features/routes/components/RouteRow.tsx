@@ -52,7 +52,7 @@ export const RouteRow = memo(function RouteRow({
       }
       leading={<IconBadge icon="map-outline" />}
       value={formatDistance(distanceKm)}
-      onPress={() => router.push(`/routes/${route.id}`)}
+      onPress={() => router.navigate(`/routes/${route.id}`)}
     />
   );
 });

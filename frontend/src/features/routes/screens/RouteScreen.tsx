@@ -17,7 +17,6 @@ import { DistanceCaption } from '../../../domain/territory/DistanceCaption';
 import { NearestFirstHeader } from '../../../domain/territory/NearestFirstHeader';
 import { RetailerRow } from '../../../domain/territory/RetailerRow';
 import { getPartySearchText } from '../../../domain/territory/searchText';
-import { useRefreshWithFix } from '../../../domain/territory/useRefreshWithFix';
 import { useVisitedPartyIds } from '../../../domain/visits/useVisitedPartyIds';
 import { routeText } from '../../../locales/routes';
 import { territoryText } from '../../../locales/territory';
@@ -53,11 +52,12 @@ const EMPTY_STATE = (
     action={{
       label: routeText.addStore,
       icon: 'add-outline',
-      onPress: () => router.push('/stores/new'),
+      onPress: () => router.navigate('/stores/new'),
     }}
   />
 );
 
+// There is no pull to refresh: on Android, RefreshControl would intercept a downward pan of the map.
 export function RouteScreen(): ReactElement {
   const { routeId, retailerId } = useLocalSearchParams<{
     routeId: string;
@@ -66,7 +66,6 @@ export function RouteScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const { fix } = useCurrentLocation({ shouldAsk: true });
   const { query, route, retailers } = useRouteDetail(routeId, fix);
-  const refresh = useRefreshWithFix(query.refresh);
   const visitedPartyIds = useVisitedPartyIds(getMonth(useToday()));
   const matches = useSearchResults(retailers, getPartySearchText, searchText);
   const visitedCount = matches.filter(({ item }) =>
@@ -108,7 +107,7 @@ export function RouteScreen(): ReactElement {
           <Button
             label={routeText.planVisits}
             icon="add-outline"
-            onPress={() => router.push(`/plan/add-many?routeId=${routeId}`)}
+            onPress={() => router.navigate(`/plan/add-many?routeId=${routeId}`)}
           />
         )
       }
@@ -134,7 +133,6 @@ export function RouteScreen(): ReactElement {
                   EMPTY_STATE
                 )
               }
-              onRefresh={refresh}
             />
           ) : (
             NOT_FOUND_STATE

@@ -97,7 +97,7 @@ describe('Routes', () => {
     expect(screen.getByText('Guindy')).toBeOnTheScreen();
   });
 
-  it('says so when no route is assigned', async () => {
+  it('shows the empty state when no route is assigned', async () => {
     await renderApp('/routes');
 
     expect(screen.getByText('No routes yet')).toBeOnTheScreen();
@@ -228,7 +228,7 @@ describe('Route', () => {
     expect(screen.getByTestId('shop-card')).toHaveTextContent(/Anand Mart/);
   });
 
-  it('says so when the route is not assigned to the user', async () => {
+  it('shows the not-found state for a route that is not assigned to the user', async () => {
     await renderApp('/routes/unknown', { server: createServer() });
 
     expect(screen.getByText('Route not found')).toBeOnTheScreen();
