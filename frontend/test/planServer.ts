@@ -45,7 +45,7 @@ export function listStopNames() {
 
 export async function pickParty(name: string) {
   fireEvent.press(
-    within(screen.getByLabelText('Who will you visit?')).getByText(name),
+    within(screen.getByLabelText(/^Who (will|did) you visit/)).getByText(name),
   );
   await advanceTime();
 }

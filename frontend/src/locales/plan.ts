@@ -21,6 +21,7 @@ export const planText = {
     open: 'More actions',
     visitedNow: 'Visited now',
     visitedNowHint: 'Record a visit that was not on the plan',
+    visitedNowTitle: 'Who did you visit?',
     addManyHint: 'Tick many retailers at once',
     goToToday: 'Go to today',
   },
@@ -70,6 +71,7 @@ export const planText = {
     applied: (before: string, after: string) =>
       `Route is now ${after}, was ${before}.`,
     unchanged: 'Already in nearest order.',
+    noCoordinates: 'These stores have no saved location to order them by.',
     noFix: 'No location, so your first stop stays first.',
   },
   skip: {
@@ -93,6 +95,7 @@ export const planText = {
     editTitle: 'Edit visit',
     party: 'Retailer or stockist',
     partyPlaceholder: 'Choose who to visit',
+    partyPickerTitle: 'Who will you visit?',
     partyRequired: 'Choose a retailer or a stockist',
     date: 'Date',
     slot: 'Stop number',
@@ -113,7 +116,7 @@ export const planText = {
     until: (date: string) => `Keep repeating until ${date}`,
     ending: (count: number, month: string) =>
       `${formatCount(count, 'repeating visit ends', 'repeating visits end')} in ${month}`,
-    review: 'Extend',
+    extendAction: 'Extend',
     lastDate: (date: string) => `last on ${date}`,
   },
   week: {

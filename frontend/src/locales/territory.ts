@@ -46,7 +46,6 @@ export const territoryText = {
   searchRoutes: 'Search routes',
   picker: {
     retailerTitle: 'Choose a retailer',
-    partyTitle: 'Who will you visit?',
     routeTitle: 'Choose a route',
     partyType: 'Show',
     retailers: 'Retailers',

@@ -34,6 +34,7 @@ interface PartyListProps {
 }
 
 interface PartyPickerProps extends PartyListProps {
+  title?: string;
   isOpen: boolean;
   onClose: () => void;
 }
@@ -58,6 +59,7 @@ const PartyRow = memo(function PartyRow({
 }: WithDistance<Party> & Pick<PartyListProps, 'onSelect'>): ReactElement {
   return (
     <ListRow
+      testID="party-row"
       title={party.name}
       subtitle={joinCaption(
         party.retailer
@@ -127,19 +129,14 @@ function PartyList({ hasStockists, onSelect }: PartyListProps): ReactElement {
 
 /** A searchable sheet of the territory, nearest first. It closes after a selection. */
 export function PartyPicker({
+  title = territoryText.picker.retailerTitle,
   isOpen,
   onClose,
   hasStockists = false,
   onSelect,
 }: PartyPickerProps): ReactElement {
-  const { partyTitle, retailerTitle } = territoryText.picker;
   return (
-    <Sheet
-      isOpen={isOpen}
-      onClose={onClose}
-      title={hasStockists ? partyTitle : retailerTitle}
-      size="tall"
-    >
+    <Sheet isOpen={isOpen} onClose={onClose} title={title} size="tall">
       <PartyList
         hasStockists={hasStockists}
         onSelect={(party) => {

@@ -55,7 +55,7 @@ export const RetailerRow = memo(function RetailerRow({
         )
       }
       value={distance}
-      onPress={() => router.push(`/retailers/${retailer.id}`)}
+      onPress={() => router.navigate(`/retailers/${retailer.id}`)}
     />
   );
 });

@@ -29,15 +29,18 @@ describe('isSalesmanInactive', () => {
     ['an idle Saturday and Sunday', '2027-01-15T18:00', '2027-01-18', false],
     ['an idle year', '2026-01-15T18:00', '2027-01-21', true],
     ['no activity ever', null, '2027-01-21', true],
-  ])('decides %s', (_case, localTime, today, expected) => {
-    expect(
-      isSalesmanInactive(
-        { lastActiveAt: toUtcTimestamp(localTime) },
-        today,
-        CALENDAR,
-      ),
-    ).toBe(expected);
-  });
+  ])(
+    'after %s (last active %s, today %s) returns %s',
+    (_case, localTime, today, expected) => {
+      expect(
+        isSalesmanInactive(
+          { lastActiveAt: toUtcTimestamp(localTime) },
+          today,
+          CALENDAR,
+        ),
+      ).toBe(expected);
+    },
+  );
 
   it('does not count a holiday as an idle day', () => {
     const calendar: WorkCalendar = {

@@ -4,7 +4,9 @@ import type { Party } from './party';
 
 export function getPartySearchText({
   item,
-}: WithDistance<Pick<Party, 'name' | 'code' | 'address'>>): string {
+}: {
+  item: Pick<Party, 'name' | 'code' | 'address'>;
+}): string {
   return `${item.name} ${item.code} ${item.address ?? ''}`;
 }
 

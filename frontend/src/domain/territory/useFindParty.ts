@@ -8,7 +8,7 @@ import {
 import { useRetailersById, useStockistsById } from './useTerritory';
 
 /** Returns null while the territory loads, and for a party that is no longer assigned to the user. */
-export type FindParty = (partyType: PartyType, partyId: string) => Party | null;
+type FindParty = (partyType: PartyType, partyId: string) => Party | null;
 
 export function useFindParty(): FindParty {
   const retailersById = useRetailersById();

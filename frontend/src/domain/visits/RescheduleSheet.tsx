@@ -1,11 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { DatePicker } from '../../components/DatePicker';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
-import { commonText } from '../../locales/common';
 import { formatVisitCount, visitText } from '../../locales/visits';
 import type { VisitFields } from '../../services/sync/recordTypes';
 import {
@@ -14,7 +11,7 @@ import {
   type BusinessDate,
 } from '../../utils/dates';
 import { joinCaption } from '../../utils/text';
-import { findFirstFieldDay } from '../../utils/workingDays';
+import { findFirstFieldDay, getDayOffStatus } from '../../utils/workingDays';
 import {
   appendOmissionCount,
   describeRefusal,
@@ -25,6 +22,7 @@ import { OmissionNotice } from './OmissionNotice';
 import { OverflowOption } from './OverflowOption';
 import { getMaxVisitDate, type Plan } from './plan';
 import type { PlanChange } from './PlanEditor';
+import { PlanFormButtons } from './PlanFormButtons';
 import { rescheduleVisits } from './rescheduleVisits';
 import { useDayAppearance } from './useDayAppearance';
 import { usePlanForm } from './usePlanForm';
@@ -97,6 +95,7 @@ function RescheduleForm({
     ({ reason }) => reason === 'dayFull',
   ).length;
   const refusal = isBulk ? undefined : describeRefusal(preview);
+  const dayOffStatus = getDayOffStatus(date, plan.calendar);
 
   return (
     <>
@@ -108,6 +107,9 @@ function RescheduleForm({
         getDayAppearance={getDayAppearance}
       />
       {refusal && <Notice tone="danger" message={refusal} />}
+      {dayOffStatus && !refusal && (
+        <Notice tone="warning" message={visitText.refusal[dayOffStatus]} />
+      )}
       {isBulk && (
         <>
           {excessCount > 0 && (
@@ -120,21 +122,15 @@ function RescheduleForm({
           <OmissionNotice omissions={preview.omissions} />
         </>
       )}
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={commonText.cancel}
-          onPress={onClose}
-        />
-        <Button
-          label={visitText.move.submit(
-            formatDateSpan(newDates.length > 0 ? newDates : [date], 'dayMonth'),
-          )}
-          isDisabled={newDates.length === 0}
-          isLoading={isSaving}
-          onPress={saveChange}
-        />
-      </ButtonRow>
+      <PlanFormButtons
+        label={visitText.move.submit(
+          formatDateSpan(newDates.length > 0 ? newDates : [date], 'dayMonth'),
+        )}
+        isDisabled={newDates.length === 0}
+        isLoading={isSaving}
+        onPress={saveChange}
+        onCancel={onClose}
+      />
     </>
   );
 }

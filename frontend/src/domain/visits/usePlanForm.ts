@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import type { RecordWrite } from '../../services/sync/recordTypes';
 import type { Plan } from './plan';
@@ -25,12 +25,18 @@ export function usePlanForm<Type extends PlanRecordType>(
 ): PlanForm<Type> {
   const saveWithUndo = usePlanWriter(recordType);
   const [submittedPlan, setSubmittedPlan] = useState<Plan | null>(null);
+  const isSubmittedRef = useRef(false);
 
   async function submitWrite(
     write: RecordWrite<Type>,
     message: string,
     onSaved: () => void,
   ): Promise<void> {
+    // A double tap can arrive before the render that disables the button.
+    if (isSubmittedRef.current) {
+      return;
+    }
+    isSubmittedRef.current = true;
     let isSaved = false;
     setSubmittedPlan(currentPlan);
     await saveWithUndo(write, message, () => {
@@ -38,6 +44,7 @@ export function usePlanForm<Type extends PlanRecordType>(
       onSaved();
     });
     if (!isSaved) {
+      isSubmittedRef.current = false;
       setSubmittedPlan(null);
     }
   }

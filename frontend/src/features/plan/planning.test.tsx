@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
+  buildAttendance,
   buildRetailer,
   buildStockist,
 } from '../../../../dev/fakes/api/builders';
@@ -18,6 +19,7 @@ import {
   pressControl,
   selectOption,
 } from '../../../test/userActions';
+import * as suggestVisitsModule from './lib/suggest/suggestVisits';
 
 function listSavedVisits(server: FakeApiServer) {
   return server
@@ -91,6 +93,31 @@ describe('Add visit', () => {
 
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(server.getRecords('visit')).toHaveLength(plannedNames.length);
+  });
+
+  it('is undone by one Undo after a double tap on Save', async () => {
+    const { server } = await renderApp('/plan?partyId=Anand', {
+      server: createPlanServer(),
+    });
+    fireEvent.press(screen.getByText('Save visit'));
+    await pressButton('Save visit');
+
+    await pressButton('Undo');
+
+    expect(listSavedVisits(server)).toEqual([]);
+  });
+
+  it('opens the first visit of a series that omits its start date', async () => {
+    const server = createPlanServer();
+    server.addRecords('attendance', [
+      buildAttendance({ date: TOMORROW, status: 'leave' }),
+    ]);
+    await renderApp(`/plan?date=${TOMORROW}&partyId=Anand`, { server });
+    await selectOption('Monthly');
+
+    await pressButton('Save visit');
+
+    expect(screen.getByLabelText('Mon, 22 February')).toBeSelected();
   });
 
   it('previews the dates of a series', async () => {
@@ -167,7 +194,7 @@ describe('the Week and Month views', () => {
 });
 
 describe('Add from a route', () => {
-  async function tickAllOnAlmostFullDay() {
+  async function selectAllOnAlmostFullDay() {
     const app = await renderApp('/plan/add-many?routeId=route-1', {
       server: createPlanServer(buildServerDay(TODAY, listShopNames(28))),
     });
@@ -176,7 +203,7 @@ describe('Add from a route', () => {
   }
 
   it('shows the remaining capacity', async () => {
-    await tickAllOnAlmostFullDay();
+    await selectAllOnAlmostFullDay();
 
     expect(
       screen.getByText('Room for 2 more visits on this day'),
@@ -184,7 +211,7 @@ describe('Add from a route', () => {
   });
 
   it('continues on the next working day', async () => {
-    const { server } = await tickAllOnAlmostFullDay();
+    const { server } = await selectAllOnAlmostFullDay();
 
     await pressButton('Add 3 visits on 2 days');
 
@@ -194,7 +221,7 @@ describe('Add from a route', () => {
   });
 
   it('reports what is left out when it does not continue', async () => {
-    await tickAllOnAlmostFullDay();
+    await selectAllOnAlmostFullDay();
 
     await pressControl('checkbox', /Continue on the next working day/);
 
@@ -214,7 +241,7 @@ describe('Suggest visits', () => {
     expect(listSavedVisits(server)).toEqual([]);
   });
 
-  it('saves the ticked stops and opens their day', async () => {
+  it('saves the checked stops and opens their day', async () => {
     await renderApp('/plan', { server: createPlanServer() });
     await pressButton('Suggest visits');
     await pressControl('checkbox', /Chitra/);
@@ -224,7 +251,21 @@ describe('Suggest visits', () => {
     expect(listStopNames()).toEqual(['Anand', 'Bala']);
   });
 
-  it('says so when no retailer is due', async () => {
+  it('keeps the draft when a visit syncs', async () => {
+    const app = await renderApp('/plan', {
+      server: createPlanServer(buildServerDay(TODAY, ['Anand'])),
+    });
+    await app.setDeviceState({ isOnline: false });
+    await pressButton('Done: Anand');
+    await pressButton('Suggest visits');
+    const draftSpy = jest.spyOn(suggestVisitsModule, 'suggestVisits');
+
+    await app.setDeviceState({ isOnline: true });
+
+    expect(draftSpy).not.toHaveBeenCalled();
+  });
+
+  it('shows the empty state when no retailer is due', async () => {
     const server = createPlanServer();
     server.data.retailers = [
       buildRetailer({ lastVisitedAt: new Date().toISOString() }),

@@ -8,6 +8,7 @@ import { RowGroup } from '../../../components/RowGroup';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { SyncFailureNotice } from '../../../components/SyncFailureNotice';
 import { SyncStatePill } from '../../../components/SyncStatePill';
+import { useSaveAction } from '../../../components/useSaveAction';
 import { useWorkCalendar } from '../../../domain/attendance/useAttendance';
 import { useRecordActions } from '../../../domain/records/useRecordActions';
 import { listPlannedVisits, type Plan } from '../../../domain/visits/plan';
@@ -55,6 +56,7 @@ function PeriodRow({
 }: UpcomingPeriodsProps & { period: DayOffPeriod }): ReactElement {
   const { attendanceByDate } = useWorkCalendar();
   const { retryRecord } = useRecordActions();
+  const runSave = useSaveAction();
   const { icon, tone } = ATTENDANCE_APPEARANCE[period.status];
   const visitCount = listPlannedVisits(plan, period.dates).length;
   const records = period.dates.flatMap((date) => attendanceByDate[date] ?? []);
@@ -64,6 +66,12 @@ function PeriodRow({
   const unsyncedRecord =
     failedRecords[0] ??
     records.find((record) => record.syncState === 'pending');
+
+  function retryFailedRecords(): Promise<unknown> {
+    return Promise.all(
+      failedRecords.map((record) => retryRecord('attendance', record.date)),
+    );
+  }
 
   return (
     <ListRow
@@ -84,13 +92,7 @@ function PeriodRow({
         unsyncedRecord?.failure && (
           <SyncFailureNotice
             reason={getErrorMessage(unsyncedRecord.failure)}
-            onRetry={() =>
-              Promise.all(
-                failedRecords.map((record) =>
-                  retryRecord('attendance', record.date),
-                ),
-              )
-            }
+            onRetry={() => runSave(retryFailedRecords)}
           />
         )
       }

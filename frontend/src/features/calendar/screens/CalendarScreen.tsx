@@ -54,7 +54,7 @@ export function CalendarScreen(): ReactElement {
               month={month}
               onMonthChange={setMonth}
               onDayPress={(date) =>
-                router.push({ pathname: '/plan', params: { date } })
+                router.navigate({ pathname: '/plan', params: { date } })
               }
             />
             <AttendanceLegend calendar={plan.calendar} month={month} />

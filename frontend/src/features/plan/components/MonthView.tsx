@@ -54,7 +54,7 @@ export function MonthView({
             formatDate(plan.today, 'longMonth'),
           )}
           action={{
-            label: planText.series.review,
+            label: planText.series.extendAction,
             onPress: () =>
               onOpenSheet({ type: 'extendSeries', visits: endingSeries }),
           }}

@@ -14,7 +14,7 @@ import type { BusinessDate } from '../../../utils/dates';
 import { hasCoordinates, type Coordinates } from '../../../utils/geo';
 import { joinCaption } from '../../../utils/text';
 
-export interface MapStop {
+interface MapStop {
   visit: LocalVisit;
   stopNumber: number;
   status: DisplayStatus;

@@ -9,21 +9,35 @@ import { useLocationTracker } from '../../../domain/location/useLocationTracker'
 import { useFindParty } from '../../../domain/territory/useFindParty';
 import { listDayVisits, type Plan } from '../../../domain/visits/plan';
 import { usePlanWriter } from '../../../domain/visits/usePlanWriter';
-import { isStop } from '../../../domain/visits/visitStatus';
+import { isPlanned, isStop } from '../../../domain/visits/visitStatus';
 import { planText } from '../../../locales/plan';
 import type { LocalVisit } from '../../../services/sync/recordTypes';
 import type { BusinessDate } from '../../../utils/dates';
-import { formatDistance } from '../../../utils/geo';
+import {
+  formatDistance,
+  hasCoordinates,
+  type Coordinates,
+} from '../../../utils/geo';
 import { findNearestOrder } from '../lib/nearestOrder';
+import { calculatePathLengthKm } from '../lib/pathLength';
 import { reorderStops } from '../lib/visitChanges';
+
+const text = planText.nearestOrder;
 
 interface DayOrder {
   visits: LocalVisit[];
+  /** The length of the path through the planned stops. */
+  remainingKm: number;
   moveStop: (event: ReorderableListReorderEvent) => Promise<void>;
   applyNearestOrder: () => Promise<void>;
 }
 
-export function useDayOrder(plan: Plan, date: BusinessDate): DayOrder {
+/** Path lengths are measured from `origin`, or from the first planned stop when it is null. */
+export function useDayOrder(
+  plan: Plan,
+  date: BusinessDate,
+  origin: Coordinates | null,
+): DayOrder {
   const saveWithUndo = usePlanWriter('visit');
   const tracker = useLocationTracker();
   const findParty = useFindParty();
@@ -32,6 +46,15 @@ export function useDayOrder(plan: Plan, date: BusinessDate): DayOrder {
   const [unsavedOrder, setUnsavedOrder] = useState<LocalVisit[] | null>(null);
   const visits = unsavedOrder ?? listDayVisits(plan, date);
   const stops = visits.filter(isStop);
+  const remainingPositions = listPlannedPositions(stops);
+  const remainingKm = calculatePathLengthKm(origin, remainingPositions);
+
+  function listPlannedPositions(dayStops: LocalVisit[]): Coordinates[] {
+    return dayStops
+      .filter(isPlanned)
+      .flatMap((visit) => findParty(visit.partyType, visit.partyId) ?? [])
+      .filter(hasCoordinates);
+  }
 
   async function moveStop({
     from,
@@ -53,17 +76,19 @@ export function useDayOrder(plan: Plan, date: BusinessDate): DayOrder {
   }
 
   async function applyNearestOrder(): Promise<void> {
-    const text = planText.nearestOrder;
+    if (remainingPositions.length === 0) {
+      showToast({ message: text.noCoordinates, tone: 'info' });
+      return;
+    }
     const { fix } = tracker.getState();
-    const order = findNearestOrder(
+    const orderedStops = findNearestOrder(
       fix,
       stops.map((visit) => ({
         ...findParty(visit.partyType, visit.partyId),
         status: visit.status,
         visit,
       })),
-    );
-    const orderedStops = order.stops.map((stop) => stop.visit);
+    ).map((stop) => stop.visit);
     const appendFixNote = (message: string): string =>
       fix ? message : `${message} ${text.noFix}`;
 
@@ -72,8 +97,10 @@ export function useDayOrder(plan: Plan, date: BusinessDate): DayOrder {
       return;
     }
     const message = text.applied(
-      formatDistance(order.beforeKm),
-      formatDistance(order.afterKm),
+      formatDistance(remainingKm),
+      formatDistance(
+        calculatePathLengthKm(origin, listPlannedPositions(orderedStops)),
+      ),
     );
     await saveWithUndo(
       reorderStops(plan, date, orderedStops).write,
@@ -81,5 +108,5 @@ export function useDayOrder(plan: Plan, date: BusinessDate): DayOrder {
     );
   }
 
-  return { visits, moveStop, applyNearestOrder };
+  return { visits, remainingKm, moveStop, applyNearestOrder };
 }

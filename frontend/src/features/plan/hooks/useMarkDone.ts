@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 
 import { useToast } from '../../../components/ToastProvider';
 import { useSaveAction } from '../../../components/useSaveAction';
@@ -37,6 +37,7 @@ export function useMarkDone(): DoneActions {
   const { writeRecords } = useRecordActions();
   const runSave = useSaveAction();
   const showToast = useToast();
+  const savingVisitIdRef = useRef<string | null>(null);
 
   const attachFix = useCallback(
     async (visitId: string) => {
@@ -60,8 +61,14 @@ export function useMarkDone(): DoneActions {
 
   const saveDoneVisit = useCallback(
     async (visit: VisitFields, write: RecordWrite<'visit'>) => {
+      // A second write from a double tap would offer an Undo that restores `done`.
+      if (savingVisitIdRef.current === visit.id) {
+        return;
+      }
+      savingVisitIdRef.current = visit.id;
       playLightHaptic();
       await saveWithUndo(write, planText.actions.markedDone(visit.partyName));
+      savingVisitIdRef.current = null;
       await attachFix(visit.id);
     },
     [attachFix, saveWithUndo],

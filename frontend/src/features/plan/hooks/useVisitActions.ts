@@ -99,7 +99,7 @@ export function useVisitActions(
     party?.type === 'retailer' && {
       label: text.openRetailer,
       icon: 'storefront-outline',
-      onPress: () => router.push(`/retailers/${party.id}`),
+      onPress: () => router.navigate(`/retailers/${party.id}`),
     },
     endingSeries.length > 0 && {
       label: planText.series.extend,

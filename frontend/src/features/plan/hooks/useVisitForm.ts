@@ -106,7 +106,11 @@ export function useVisitForm({
     const message = editedVisit
       ? appendOmissionCount(planText.form.saved, change)
       : describeAddition(change);
-    await submitWrite(change.write, message, () => onSaved(date));
+    // A new series can omit `date` itself.
+    const firstDate = editedVisit
+      ? date
+      : (change.addedVisits[0]?.date ?? date);
+    await submitWrite(change.write, message, () => onSaved(firstDate));
   }
 
   const stops = listStops(plan, date);

@@ -8,14 +8,6 @@ import {
   type OptionalCoordinates,
 } from '../../../utils/geo';
 import { optimizeVisitOrder } from './optimizeVisitOrder';
-import { calculatePathLengthKm } from './pathLength';
-
-interface NearestOrder<Stop> {
-  stops: Stop[];
-  /** The straight-line length of the planned stops' path. */
-  beforeKm: number;
-  afterKm: number;
-}
 
 /** Like `optimizeVisitOrder`, with the stops that have no coordinates last. */
 export function orderStops<Stop extends OptionalCoordinates>(
@@ -33,16 +25,12 @@ export function orderStops<Stop extends OptionalCoordinates>(
 /** Finished stops go first, in their current order. Without `origin` the first planned stop keeps its position. */
 export function findNearestOrder<
   Stop extends OptionalCoordinates & { status: VisitStatus },
->(origin: Coordinates | null, stops: readonly Stop[]): NearestOrder<Stop> {
+>(origin: Coordinates | null, stops: readonly Stop[]): Stop[] {
   const plannedStops = stops.filter(isPlanned);
   const orderedStops = origin
     ? orderStops(origin, plannedStops)
     : orderAfterFirstStop(plannedStops);
-  return {
-    stops: [...stops.filter((stop) => !isPlanned(stop)), ...orderedStops],
-    beforeKm: calculatePathLengthKm(origin, plannedStops),
-    afterKm: calculatePathLengthKm(origin, orderedStops),
-  };
+  return [...stops.filter((stop) => !isPlanned(stop)), ...orderedStops];
 }
 
 function orderAfterFirstStop<Stop extends OptionalCoordinates>([

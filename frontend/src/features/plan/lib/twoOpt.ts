@@ -3,7 +3,7 @@ import { calculateDistanceKm, type Coordinates } from '../../../utils/geo';
 /** Smaller gains are floating-point noise and could make the search cycle. */
 export const MIN_GAIN_KM = 1e-9;
 
-export interface PathNode<Stop> {
+interface PathNode<Stop> {
   stop: Stop;
   /** Index of this node in every `distancesKm`. */
   id: number;

@@ -29,7 +29,7 @@ interface AddRequest extends Schedule {
   shouldOverflow?: boolean;
 }
 
-export interface EditRequest extends Schedule {
+interface EditRequest extends Schedule {
   party: VisitParty;
   scope: SeriesScope;
 }

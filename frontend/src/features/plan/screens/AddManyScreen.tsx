@@ -33,7 +33,7 @@ export function AddManyScreen(): ReactElement {
 }
 
 function getRetailerSearchText(retailer: RetailerDto): string {
-  return getPartySearchText({ item: retailer, distanceKm: null });
+  return getPartySearchText({ item: retailer });
 }
 
 function AddManyContent({ plan, query }: LoadedPlan): ReactElement {

@@ -1,4 +1,4 @@
-import { router, Stack } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '../../../components/Button';
@@ -24,9 +24,6 @@ import { usePlanSheet } from '../hooks/usePlanSheet';
 import { showPlanView } from '../lib/planNavigation';
 import { PLAN_VIEW_OPTIONS } from '../lib/planParams';
 
-// From iOS 26 a swipe to the right anywhere on a screen goes back, which would compete with the Done swipe.
-const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
-
 export function PlanScreen(): ReactElement {
   const today = useToday();
   const { view, date } = usePlanParams();
@@ -45,7 +42,7 @@ export function PlanScreen(): ReactElement {
             <IconButton
               icon="map-outline"
               label={planText.map.openToday}
-              onPress={() => router.push('/plan/map')}
+              onPress={() => router.navigate('/plan/map')}
             />
           ) : (
             <IconButton
@@ -81,7 +78,10 @@ export function PlanScreen(): ReactElement {
             label={planText.suggest.title}
             isDisabled={isUnavailable}
             onPress={() =>
-              router.push({ pathname: '/plan/suggest', params: { view, date } })
+              router.navigate({
+                pathname: '/plan/suggest',
+                params: { view, date },
+              })
             }
           />
           <Button
@@ -93,7 +93,6 @@ export function PlanScreen(): ReactElement {
         </>
       }
     >
-      <Stack.Screen options={SCREEN_OPTIONS} />
       <QueryView
         query={query}
         skeleton={view === 'month' ? <PlanMonthSkeleton /> : undefined}

@@ -62,7 +62,7 @@ export function AddManyFields({
               )
         }
       />
-      {/* Shown before it is needed: appearing later would shift the rows that the user is ticking. */}
+      {/* Shown before it is needed: appearing later would shift the rows that the user is selecting. */}
       {availableCount > remainingCapacity && (
         <OverflowOption
           excessCount={selectedCount - remainingCapacity}

@@ -4,44 +4,33 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Button } from '../../../../components/Button';
 import type { PressHandler } from '../../../../components/Touchable';
-import { useFindParty } from '../../../../domain/territory/useFindParty';
 import { listStops, type Plan } from '../../../../domain/visits/plan';
 import { isPlanned } from '../../../../domain/visits/visitStatus';
 import { planText } from '../../../../locales/plan';
 import { sizes, spacing } from '../../../../theme/metrics';
 import { formatDate } from '../../../../utils/dateFormat';
 import { getMonth, type BusinessDate } from '../../../../utils/dates';
-import { formatDistance, type Coordinates } from '../../../../utils/geo';
+import { formatDistance } from '../../../../utils/geo';
 import { joinCaption } from '../../../../utils/text';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { formatDayProgress } from '../../lib/describeVisit';
-import { calculatePathLengthKm } from '../../lib/pathLength';
 
 interface DaySummaryProps {
   plan: Plan;
   date: BusinessDate;
-  /** Where the remaining path starts; null starts it at the first planned stop. */
-  origin: Coordinates | null;
+  remainingKm: number;
   onNearestOrder: PressHandler;
 }
 
 export function DaySummary({
   plan,
   date,
-  origin,
+  remainingKm,
   onNearestOrder,
 }: DaySummaryProps): ReactElement {
-  const findParty = useFindParty();
   const isNarrowLayout = useIsNarrowLayout();
   const stops = listStops(plan, date);
-  const plannedStops = stops.filter(isPlanned);
   const isPast = date < plan.today;
-  const lengthKm = calculatePathLengthKm(
-    origin,
-    plannedStops.flatMap(
-      (visit) => findParty(visit.partyType, visit.partyId) ?? [],
-    ),
-  );
   const describeLength =
     date === plan.today
       ? planText.day.distanceLeft
@@ -50,7 +39,7 @@ export function DaySummary({
     getMonth(date) !== getMonth(plan.today) && formatDate(date),
     isPast
       ? planText.day.pastHint
-      : lengthKm > 0 && describeLength(formatDistance(lengthKm)),
+      : remainingKm > 0 && describeLength(formatDistance(remainingKm)),
   );
 
   return (
@@ -65,7 +54,7 @@ export function DaySummary({
           </AppText>
         )}
       </View>
-      {!isPast && plannedStops.length > 1 && (
+      {!isPast && stops.filter(isPlanned).length > 1 && (
         <Button
           variant="secondary"
           size="compact"

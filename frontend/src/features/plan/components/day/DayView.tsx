@@ -1,6 +1,5 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
 import { AppText } from '../../../../components/AppText';
@@ -15,6 +14,7 @@ import type { LocalVisit } from '../../../../services/sync/recordTypes';
 import { spacing } from '../../../../theme/metrics';
 import type { BusinessDate } from '../../../../utils/dates';
 import { useDayOrder } from '../../hooks/useDayOrder';
+import { useDragGesture } from '../../hooks/useDragGesture';
 import { useInitialScroll } from '../../hooks/useInitialScroll';
 import { useMarkDone } from '../../hooks/useMarkDone';
 import { describeVisit } from '../../lib/describeVisit';
@@ -23,8 +23,6 @@ import { DaySummary } from './DaySummary';
 import { EmptyDay } from './EmptyDay';
 import { MoveVisitsNotice } from './MoveVisitsNotice';
 import { VisitRow } from './VisitRow';
-
-const PAN_THRESHOLD: [number, number] = [-10, 10];
 
 interface DayViewProps {
   plan: Plan;
@@ -38,17 +36,18 @@ export function DayView({
   date,
   onOpenSheet,
 }: DayViewProps): ReactElement {
-  const { visits, moveStop, applyNearestOrder } = useDayOrder(plan, date);
-  const { markDone } = useMarkDone();
   const { fix } = useLocationState();
+  const isToday = date === plan.today;
+  const origin = isToday ? fix : null;
+  const { visits, remainingKm, moveStop, applyNearestOrder } = useDayOrder(
+    plan,
+    date,
+    origin,
+  );
+  const { markDone } = useMarkDone();
   const findParty = useFindParty();
   const bodyPadding = useBodyPadding();
-  // Restricted to vertical movement, so that row swipes and the system's back swipe still activate.
-  const panGesture = useMemo(
-    () => Gesture.Pan().activeOffsetY(PAN_THRESHOLD).failOffsetX(PAN_THRESHOLD),
-    [],
-  );
-  const isToday = date === plan.today;
+  const { panGesture, hasTouchEnded } = useDragGesture();
   const scrollProps = useInitialScroll<LocalVisit>(
     isToday ? visits.findIndex(isPlanned) : 0,
   );
@@ -57,7 +56,6 @@ export function DayView({
     return <EmptyDay plan={plan} date={date} />;
   }
 
-  const origin = isToday ? fix : null;
   const firstPlannedVisit = visits.find(isPlanned);
 
   return (
@@ -79,6 +77,7 @@ export function DayView({
           )}
           isNext={isToday && visit === firstPlannedVisit}
           isLast={index === visits.length - 1}
+          hasTouchEnded={hasTouchEnded}
           onMarkDone={markDone}
           onOpenSheet={onOpenSheet}
         />
@@ -88,7 +87,7 @@ export function DayView({
           <DaySummary
             plan={plan}
             date={date}
-            origin={origin}
+            remainingKm={remainingKm}
             onNearestOrder={applyNearestOrder}
           />
           <MoveVisitsNotice plan={plan} date={date} onOpenSheet={onOpenSheet} />

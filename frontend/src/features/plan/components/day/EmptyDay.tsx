@@ -50,7 +50,7 @@ export function EmptyDay({
         label: planText.addMany.title,
         icon: 'checkbox-outline',
         onPress: () =>
-          router.push({ pathname: '/plan/add-many', params: { date } }),
+          router.navigate({ pathname: '/plan/add-many', params: { date } }),
       }}
     />
   );

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { ButtonRow } from '../../../../components/ButtonRow';
@@ -8,6 +9,7 @@ import { Icon } from '../../../../components/Icon';
 import { ListRow } from '../../../../components/ListRow';
 import { Pill } from '../../../../components/Pill';
 import { SyncFailureNotice } from '../../../../components/SyncFailureNotice';
+import { useSaveAction } from '../../../../components/useSaveAction';
 import { useToday } from '../../../../domain/clock/useToday';
 import { useRecordActions } from '../../../../domain/records/useRecordActions';
 import { VISIT_APPEARANCE } from '../../../../domain/visits/visitAppearance';
@@ -38,6 +40,7 @@ interface VisitRowProps {
   caption: string;
   isNext: boolean;
   isLast: boolean;
+  hasTouchEnded: SharedValue<boolean>;
   onMarkDone: (visit: LocalVisit) => Promise<void>;
   onOpenSheet: OpenSheet;
 }
@@ -48,12 +51,14 @@ export const VisitRow = memo(function VisitRow({
   caption,
   isNext,
   isLast,
+  hasTouchEnded,
   onMarkDone,
   onOpenSheet,
 }: VisitRowProps): ReactElement {
   const today = useToday();
   const drag = useReorderableDrag();
   const { retryRecord } = useRecordActions();
+  const runSave = useSaveAction();
   const status = getDisplayStatus(visit, today);
   const { label: statusLabel, tone } = VISIT_APPEARANCE[status];
   const isDraggable = canEditVisit(visit, today);
@@ -61,8 +66,11 @@ export const VisitRow = memo(function VisitRow({
   const fullCaption = joinCaption(isNext && planText.row.next, caption);
 
   function startDrag(): void {
-    playLightHaptic();
-    drag();
+    // The list drops a row when the touch ends. A drag started after that would stay lifted and block scrolling.
+    if (!hasTouchEnded.get()) {
+      playLightHaptic();
+      drag();
+    }
   }
 
   const nextStopButtons = (
@@ -77,7 +85,7 @@ export const VisitRow = memo(function VisitRow({
       {visit.failure && (
         <SyncFailureNotice
           reason={getErrorMessage(visit.failure)}
-          onRetry={() => retryRecord('visit', visit.id)}
+          onRetry={() => runSave(() => retryRecord('visit', visit.id))}
         />
       )}
       {hasButtonsBelow && <ButtonRow>{nextStopButtons}</ButtonRow>}

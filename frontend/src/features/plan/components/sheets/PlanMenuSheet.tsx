@@ -43,7 +43,7 @@ export function PlanMenuSheet({
       description: text.addManyHint,
       icon: 'checkbox-outline',
       onPress: () =>
-        router.push({
+        router.navigate({
           pathname: '/plan/add-many',
           params: { date: plannableDate },
         }),
@@ -52,7 +52,8 @@ export function PlanMenuSheet({
       label: planText.map.open,
       description: dateLabel,
       icon: 'map-outline',
-      onPress: () => router.push({ pathname: '/plan/map', params: { date } }),
+      onPress: () =>
+        router.navigate({ pathname: '/plan/map', params: { date } }),
     },
     remainingVisits.length > 0 && {
       label: planText.reschedule.remainingTitle,

@@ -120,6 +120,7 @@ export function PlanSheets({
     case 'visitedNow':
       return (
         <PartyPicker
+          title={planText.menu.visitedNowTitle}
           isOpen
           hasStockists
           onClose={onClose}

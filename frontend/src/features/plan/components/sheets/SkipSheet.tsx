@@ -2,13 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { Button } from '../../../../components/Button';
-import { ButtonRow } from '../../../../components/ButtonRow';
 import { ChipGroup } from '../../../../components/ChipGroup';
 import { FormTextField } from '../../../../components/FormTextField';
 import { Sheet } from '../../../../components/Sheet';
+import { PlanFormButtons } from '../../../../domain/visits/PlanFormButtons';
 import { usePlanWriter } from '../../../../domain/visits/usePlanWriter';
-import { commonText } from '../../../../locales/common';
 import { planText } from '../../../../locales/plan';
 import type { VisitFields } from '../../../../services/sync/recordTypes';
 import { toTimestamp } from '../../../../utils/dates';
@@ -81,18 +79,12 @@ function SkipForm({ visit, onClose }: SkipFormProps): ReactElement {
         returnKeyType="done"
         onSubmitEditing={() => submitForm()}
       />
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={commonText.cancel}
-          onPress={onClose}
-        />
-        <Button
-          label={text.submit}
-          isLoading={formState.isSubmitting}
-          onPress={submitForm}
-        />
-      </ButtonRow>
+      <PlanFormButtons
+        label={text.submit}
+        isLoading={formState.isSubmitting}
+        onPress={submitForm}
+        onCancel={onClose}
+      />
     </>
   );
 }

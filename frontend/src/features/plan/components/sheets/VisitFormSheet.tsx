@@ -1,15 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { Controller, useController } from 'react-hook-form';
 
-import { Button } from '../../../../components/Button';
-import { ButtonRow } from '../../../../components/ButtonRow';
 import { ChipGroup } from '../../../../components/ChipGroup';
 import { SelectField } from '../../../../components/SelectField';
 import { Sheet } from '../../../../components/Sheet';
 import { PartyPicker } from '../../../../domain/territory/PartyPicker';
 import { toVisitParty } from '../../../../domain/visits/createPlannedVisit';
 import { OmissionNotice } from '../../../../domain/visits/OmissionNotice';
-import { commonText } from '../../../../locales/common';
+import { PlanFormButtons } from '../../../../domain/visits/PlanFormButtons';
 import { planText } from '../../../../locales/plan';
 import { useVisitForm, type VisitFormOptions } from '../../hooks/useVisitForm';
 import { visitFormSchema } from '../../lib/visitForms';
@@ -115,19 +113,14 @@ function VisitForm({ onClose, ...options }: VisitFormProps): ReactElement {
         />
       )}
       <OmissionNotice omissions={form.omissions} />
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={commonText.cancel}
-          onPress={onClose}
-        />
-        <Button
-          label={text.submit}
-          isLoading={form.isSaving}
-          onPress={form.submitForm}
-        />
-      </ButtonRow>
+      <PlanFormButtons
+        label={text.submit}
+        isLoading={form.isSaving}
+        onPress={form.submitForm}
+        onCancel={onClose}
+      />
       <PartyPicker
+        title={text.partyPickerTitle}
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
         hasStockists

@@ -9,7 +9,7 @@ import { calculatePriority } from './priority';
 const MAX_NEIGHBOR_DISTANCE_KM = 5;
 const MAX_NEIGHBOR_COUNT = 2;
 
-export interface CandidateRoute {
+interface CandidateRoute {
   centroid: Coordinates | null;
   candidates: Candidate[];
 }
