@@ -1,5 +1,11 @@
 import { buildRetailer } from '../../dev/fakes/api/builders';
-import { addDaysToDate, getToday } from '../../frontend/src/utils/dates';
+import {
+  addDaysToDate,
+  addMonthsToMonth,
+  getFirstDateOfMonth,
+  getMonth,
+  getToday,
+} from '../../frontend/src/utils/dates';
 import type { AppDriver } from '../support/AppDriver';
 import { createLongValueState } from '../support/longValues';
 import {
@@ -46,9 +52,18 @@ async function openEndingSeries(
   await signInAndOpen(app, '/plan?view=month');
 }
 
-async function openSuggestions(app: AppDriver): Promise<void> {
-  await signInAndOpen(app, '/plan/suggest?view=week');
+async function openSuggestions(
+  app: AppDriver,
+  date = getToday(),
+): Promise<void> {
+  await signInAndOpen(app, `/plan/suggest?view=week&date=${date}`);
   await app.getText(/^Untick/).waitFor();
+}
+
+async function selectWholeRoute(app: AppDriver): Promise<void> {
+  await signInAndOpen(app, '/plan/add-many');
+  await app.page.getByRole('dialog').getByText('Adyar Market').click();
+  await app.getButton('Tick all').click();
 }
 
 const dayState: ScreenState = {
@@ -167,6 +182,21 @@ export const screenStates: ScreenState[] = [
       await app.getButton('Save visit').click();
     },
   },
+  {
+    name: 'plan-date-picker',
+    async open({ app }) {
+      await signInAndOpen(app, '/plan');
+      await app.getButton('Add visit').click();
+      await app.getButton('Date: Today').click();
+    },
+  },
+  {
+    name: 'plan-visited-now',
+    async open({ app }) {
+      await signInAndOpen(app, '/plan');
+      await runMenuAction(app, /^Visited now/);
+    },
+  },
   ...['Edit', 'Delete'].map((actionName): ScreenState => ({
     name: `plan-${actionName.toLowerCase()}-series`,
     async open({ app }) {
@@ -204,10 +234,21 @@ export const screenStates: ScreenState[] = [
   {
     name: 'plan-add-many',
     isPrimary: true,
+    open: ({ app }) => selectWholeRoute(app),
+  },
+  {
+    name: 'plan-add-many-omissions',
+    async open({ app, page }) {
+      await selectWholeRoute(app);
+      await selectOption(app, 'Weekly');
+      await page.getByRole('checkbox', { name: /^Continue on/ }).click();
+    },
+  },
+  {
+    name: 'plan-add-many-no-route',
     async open({ app }) {
       await signInAndOpen(app, '/plan/add-many');
-      await app.page.getByRole('dialog').getByText('Adyar Market').click();
-      await app.getButton('Tick all').click();
+      await app.getButton('Close').click();
     },
   },
   suggestState,
@@ -215,7 +256,12 @@ export const screenStates: ScreenState[] = [
   {
     name: 'plan-suggest-drafting',
     async open({ app, page }) {
-      await openSuggestions(app);
+      const nextMonth = addMonthsToMonth(getMonth(getToday()), 1);
+      // The week of the 7th starts within the month, so the month has enough days left to draft.
+      await openSuggestions(
+        app,
+        addDaysToDate(getFirstDateOfMonth(nextMonth), 6),
+      );
       // Drafting advances through timers without a delay. Dropping one keeps the progress on screen.
       await page.evaluate(() => {
         const setRealTimeout = window.setTimeout.bind(window);
@@ -240,6 +286,18 @@ export const screenStates: ScreenState[] = [
       );
       await signInAndOpen(app, '/plan/suggest');
       await app.getText('No stores are due').waitFor();
+    },
+  },
+  {
+    name: 'plan-suggest-no-free-days',
+    async open({ app, server }) {
+      await server.runQuery('DELETE FROM visits');
+      // On the weekly off day the draft starts tomorrow.
+      await createServerVisits(server, getToday(), 11);
+      await createServerVisits(server, addDaysToDate(getToday(), 1), 11);
+      await signInAndOpen(app, '/plan/suggest');
+      await app.getButton('Decrease Visits a day').click();
+      await app.getText('No free days').waitFor();
     },
   },
   {

@@ -47,6 +47,28 @@ export const screenStates: ScreenState[] = [
     apiPath: '/routes',
     empty: { body: [], title: 'No routes yet' },
   }),
+  ...createReadStates({
+    name: 'routes-map',
+    role: 'supervisor',
+    url: '/routes/unknown',
+    apiPath: '/routes',
+  }).filter(({ name }) => name === 'routes-map-loading'),
+  {
+    name: 'routes-map-offline',
+    async open({ app }) {
+      await openFirstRoute(app);
+      await app.setDeviceState({ isOnline: false });
+    },
+  },
+  {
+    name: 'routes-map-empty',
+    async open({ app, page }) {
+      await page.route('**/retailers', (route) => route.fulfill({ json: [] }));
+      await openRoutes(app);
+      await page.getByTestId('route-row').first().click();
+      await app.getText('No retailers on this route').waitFor();
+    },
+  },
   {
     name: 'routes-list-location-denied',
     async open({ app }) {

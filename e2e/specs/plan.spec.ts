@@ -94,11 +94,11 @@ test('one swipe marks a visit done with a fix', async ({
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
-for (const { grip, selector, holdMs } of [
-  { grip: 'its handle', selector: '[data-testid=drag-handle]', holdMs: 400 },
-  { grip: 'a long press', selector: 'role=button', holdMs: 1200 },
+for (const { gesture, selector, holdMs } of [
+  { gesture: 'its handle', selector: '[data-testid=drag-handle]', holdMs: 400 },
+  { gesture: 'a long press', selector: 'role=button', holdMs: 1200 },
 ]) {
-  test(`dragging a row by ${grip} reorders the day`, async ({
+  test(`dragging a row by ${gesture} reorders the day`, async ({
     app,
     server,
   }) => {
