@@ -1,6 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Download } from '../../services/sync/DownloadLog';
-import type { EntryChange, RecordEntry } from '../../services/sync/recordEntry';
+import {
+  isUnsynced,
+  type EntryChange,
+  type RecordEntry,
+} from '../../services/sync/recordEntry';
 import type { RecordType } from '../../services/sync/recordTypes';
 import type { BusinessDate } from '../../utils/dates';
 
@@ -17,11 +21,14 @@ export type EntriesByDate<Type extends RecordType = RecordType> = Record<
 
 interface RecordsState {
   entries: Record<RecordType, EntriesByDate>;
+  /** Kept here because counting would visit every date after each save. */
+  unsyncedCount: number;
   downloads: Partial<Record<RecordType, Download>>;
 }
 
 const initialState: RecordsState = {
   entries: { attendance: {}, visit: {}, insight: {}, store: {} },
+  unsyncedCount: 0,
   downloads: {},
 };
 
@@ -33,8 +40,16 @@ export const recordsSlice = createSlice({
     entriesChanged(state, { payload }: PayloadAction<EntryChange[]>) {
       for (const { entry, previousDate } of payload) {
         const entriesByDate = state.entries[entry.type];
-        const isRetained =
-          entry.change !== null || entry.server.record !== null;
+        const previousEntry =
+          entriesByDate[previousDate ?? entry.date]?.[entry.key];
+        if (previousEntry && isUnsynced(previousEntry)) {
+          state.unsyncedCount -= 1;
+        }
+        if (isUnsynced(entry)) {
+          state.unsyncedCount += 1;
+        }
+
+        const isRetained = isUnsynced(entry) || entry.server.record !== null;
         if (previousDate && (!isRetained || previousDate !== entry.date)) {
           Reflect.deleteProperty(entriesByDate[previousDate] ?? {}, entry.key);
         }
