@@ -1,5 +1,5 @@
 /** Full stops, apostrophes, Latin accents (after NFKD) and zero-width joiners. */
-const IGNORED_CHARACTERS = /[\u0300-\u036f.'’]|\u200c|\u200d/g;
+const IGNORED_CHARACTERS = /[\u0300-\u036f.'’\u200c\u200d]/g;
 
 export type SearchIndex<Item> = readonly { item: Item; text: string }[];
 
