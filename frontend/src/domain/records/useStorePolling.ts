@@ -1,15 +1,16 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useRef } from 'react';
+import { useDispatch } from 'react-redux';
 import { recordsApi } from '../../services/api/recordsApi';
 import { usePollingInterval } from '../queries/usePollingInterval';
-import { useAppDispatch, useAppSelector } from '../useAppStore';
+import { useAppSelector } from '../useAppStore';
 import { selectRecord } from './recordSelectors';
 
 const STORE_POLLING_INTERVAL_MS = 10_000;
 
 /** Updates the local store from `GET /stores/:id` while it awaits the DMS and the screen is visible. */
 export function useStorePolling(storeId: string): void {
-  const dispatch = useAppDispatch();
+  const dispatch = useDispatch();
   const dmsState = useAppSelector(
     (state) => selectRecord(state, 'store', storeId)?.serverCopy?.state,
   );
