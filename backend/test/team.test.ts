@@ -146,6 +146,20 @@ describe('GET /team', () => {
     ]);
   });
 
+  it.each([
+    ['2026-06-05', 1],
+    ['2026-06-06', 0],
+  ])(
+    'lists a report deactivated on 5 June under %s %i time(s)',
+    async (date, rowCount) => {
+      await deactivateUser('2026-06-05T01:00');
+
+      expect(await fetchJson(manager, '/team', { date })).toHaveLength(
+        rowCount,
+      );
+    },
+  );
+
   it('omits deactivated reports, managers and other teams', async () => {
     const otherManager = await createManager(server, { managerId: manager.id });
     await createSupervisor(server, { managerId: otherManager.id });

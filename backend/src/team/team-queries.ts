@@ -4,7 +4,10 @@ import {
   TARGET_KPI_SQL,
 } from '../overview/kpi-subqueries.js';
 
-/** Parameters after the period: $7 manager id, $8 date. */
+const DEACTIVATION_DATE_SQL =
+  '(member.deactivated_at AT TIME ZONE period.time_zone)::date';
+
+/** Parameters after the period: $7 manager id, $8 date. A deactivated report stays on past dates up to the deactivation. */
 export const TEAM_DAY_TOTALS_SQL = `
   SELECT
     member.id,
@@ -32,7 +35,9 @@ export const TEAM_DAY_TOTALS_SQL = `
     FROM insights
     WHERE user_id = member.id AND date = $8 AND deleted_at IS NULL
   ) AS insight_counts
-  WHERE member.manager_id = $7 AND member.role = 'supervisor' AND member.is_active
+  WHERE member.manager_id = $7
+    AND member.role = 'supervisor'
+    AND (member.is_active OR ($8 < period.today AND $8 <= ${DEACTIVATION_DATE_SQL}))
   ORDER BY member.name, member.id`;
 
 /** Parameter after the period: $7 manager id. A deactivated report stays in the months where they have working days. */
@@ -41,7 +46,7 @@ export const TEAM_ATTENDANCE_TOTALS_SQL = `
     member.id,
     member.name,
     member.join_date AS "joinDate",
-    (member.deactivated_at AT TIME ZONE period.time_zone)::date AS "deactivationDate",
+    ${DEACTIVATION_DATE_SQL} AS "deactivationDate",
     attendance.numerator AS "presentDayCount",
     attendance.denominator AS "workingDayCount"
   FROM (${PERIOD_SQL}) AS period

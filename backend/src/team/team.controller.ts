@@ -18,7 +18,7 @@ import { TeamService } from './team.service.js';
 export class TeamController {
   constructor(private readonly teamService: TeamService) {}
 
-  /** List the manager's active direct reports by name, with one date's progress. */
+  /** List the manager's direct reports by name, with one date's progress. */
   @Get()
   getTeam(
     @CurrentUser() user: AuthenticatedUser,
