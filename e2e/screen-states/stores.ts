@@ -82,6 +82,18 @@ export const screenStates: ScreenState[] = [
     },
   },
   {
+    name: 'stores-new-restored-draft',
+    async open({ app, page }) {
+      await app.signIn('supervisor');
+      await fillStoreForm(app);
+      await app.getButton('Back').click();
+      await app.setDeviceState({ position: { lat: 13.02, lng: 80.257 } });
+      await page.reload();
+      await app.getButton(/^Add Store/).click();
+      await app.getText(/^The pin is/).waitFor();
+    },
+  },
+  {
     name: 'stores-new-location-denied-invalid',
     async open({ app }) {
       await app.setDeviceState({ locationAccess: 'denied' });
@@ -137,6 +149,23 @@ export const screenStates: ScreenState[] = [
     async open({ app }) {
       await openStores(app);
       await openStoreRow(app, 'Gowri Fancy Corner');
+    },
+  },
+  {
+    name: 'stores-delete-dialog',
+    async open({ app }) {
+      await openStores(app);
+      await openStoreRow(app, 'Gowri Fancy Corner');
+      await app.getButton('Delete').click();
+      await app.getText('Delete this store?').waitFor();
+    },
+  },
+  {
+    name: 'stores-not-found',
+    async open({ app }) {
+      await app.signIn('supervisor');
+      await app.openScreen('/stores/unknown');
+      await app.getText('Store not found').waitFor();
     },
   },
   {

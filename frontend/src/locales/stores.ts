@@ -81,6 +81,8 @@ export const storeText = {
     required: 'Set the GPS pin before saving',
     accuracy: (meters: number) => `Accurate to ${meters} m`,
     weakSignal: 'Weak signal: the pin may be off',
+    distantPin: (distance: string) =>
+      `The pin is ${distance} from where you are. Check that it is on the shop.`,
     placed: 'Placed on the map',
     locating: 'Finding your location…',
     locatingHint: 'Stand at the shop’s door',

@@ -16,18 +16,18 @@ const text = storeText.duplicate;
 export function DuplicateSheet({
   shop,
   distanceMeters,
-  saveAnyway,
-  dismiss,
+  onConfirm,
+  onClose,
 }: DuplicateWarning): ReactElement {
   function viewShop(): void {
-    dismiss();
-    router.push(
+    onClose();
+    router.navigate(
       isOwnStore(shop) ? `/stores/${shop.id}` : `/retailers/${shop.id}`,
     );
   }
 
   return (
-    <Sheet isOpen onClose={dismiss} title={text.title} subtitle={text.subtitle}>
+    <Sheet isOpen onClose={onClose} title={text.title} subtitle={text.subtitle}>
       <RowGroup>
         <ListRow
           title={shop.name}
@@ -40,7 +40,7 @@ export function DuplicateSheet({
       </RowGroup>
       <ButtonRow>
         <Button label={text.view} variant="secondary" onPress={viewShop} />
-        <Button label={text.saveAnyway} onPress={saveAnyway} />
+        <Button label={text.saveAnyway} onPress={onConfirm} />
       </ButtonRow>
     </Sheet>
   );

@@ -4,12 +4,17 @@ import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Field } from '../../../components/Field';
 import { LocationNotice } from '../../../components/LocationNotice';
+import { Notice } from '../../../components/Notice';
 import { storeText } from '../../../locales/stores';
+import { formatDistance } from '../../../utils/geo';
 import { usePinCapture } from '../hooks/usePinCapture';
 import type { StoreFormValues, ValidStoreValues } from '../lib/storeForm';
 import { PinCard } from './PinCard';
 
 const text = storeText.pin;
+
+/** A restored draft keeps its pin, which beyond this distance may belong to another shop. */
+const MAX_NEARBY_DISTANCE_KM = 0.2;
 
 interface PinFieldProps {
   control: Control<StoreFormValues, unknown, ValidStoreValues>;
@@ -25,7 +30,7 @@ export function PinField({
     field: { value: pin, onChange },
     fieldState,
   } = useController({ control, name: 'pin' });
-  const { isLocating, capturePin } = usePinCapture(pin, onChange);
+  const { isLocating, distanceKm, capturePin } = usePinCapture(pin, onChange);
   return (
     <>
       <Field label={text.label} error={fieldState.error?.message}>
@@ -55,6 +60,12 @@ export function PinField({
           }
         />
       </Field>
+      {distanceKm !== null && distanceKm > MAX_NEARBY_DISTANCE_KM && (
+        <Notice
+          tone="warning"
+          message={text.distantPin(formatDistance(distanceKm))}
+        />
+      )}
       <LocationNotice reason={text.locationReason} />
     </>
   );

@@ -30,9 +30,10 @@ export function EditableStoreActions({
       isDestructive: true,
     });
     if (isConfirmed) {
+      // Navigates first, or the closing screen would render its not-found state.
+      navigateBack();
       await deleteRecord('store', store.id);
       showToast({ message: storeText.deleted });
-      navigateBack();
     }
   }
 
@@ -51,7 +52,7 @@ export function EditableStoreActions({
             : commonText.edit
         }
         icon="create-outline"
-        onPress={() => router.push(`/stores/${store.id}/edit`)}
+        onPress={() => router.navigate(`/stores/${store.id}/edit`)}
       />
     </>
   );
@@ -67,13 +68,13 @@ export function AcceptedStoreActions({
       <Button
         label={storeText.openRetailer}
         variant="secondary"
-        onPress={() => router.push(`/retailers/${retailerId}`)}
+        onPress={() => router.navigate(`/retailers/${retailerId}`)}
       />
       <Button
         label={territoryText.planVisit}
         icon="calendar-outline"
         onPress={() =>
-          router.push(`/plan?partyType=retailer&partyId=${retailerId}`)
+          router.navigate(`/plan?partyType=retailer&partyId=${retailerId}`)
         }
       />
     </>

@@ -21,12 +21,12 @@ interface Step {
 }
 
 const DONE = { icon: 'checkmark-outline', tone: 'success' } as const;
-const WAITING = { icon: 'time-outline', tone: 'warning' } as const;
+const PENDING = { icon: 'time-outline', tone: 'warning' } as const;
 const FAILED = { icon: 'close-outline', tone: 'danger' } as const;
 
 const UPLOAD_STEPS: Record<SyncState, Step> = {
   pending: {
-    ...WAITING,
+    ...PENDING,
     title: text.awaitingUpload,
     subtitle: text.awaitingUploadHint,
   },
@@ -46,7 +46,7 @@ function getDmsStep(store: LocalStore): Step {
       return { ...FAILED, title: text.rejected, subtitle: text.rejectedHint };
     default:
       return {
-        ...WAITING,
+        ...PENDING,
         title: text.awaitingDms,
         subtitle: text.awaitingDmsHint,
       };

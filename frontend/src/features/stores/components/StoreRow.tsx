@@ -21,7 +21,7 @@ interface StoreRowProps {
   routeName?: string;
 }
 
-function renderProblem(store: LocalStore): ReactElement | null {
+function renderErrorNotice(store: LocalStore): ReactElement | null {
   if (getStoreStatus(store) === 'rejected') {
     return (
       <Notice
@@ -29,7 +29,7 @@ function renderProblem(store: LocalStore): ReactElement | null {
         message={describeStoreStatus(store)}
         action={{
           label: storeText.correct,
-          onPress: () => router.push(`/stores/${store.id}/edit`),
+          onPress: () => router.navigate(`/stores/${store.id}/edit`),
         }}
       />
     );
@@ -70,8 +70,8 @@ export const StoreRow = memo(function StoreRow({
       leading={<IconBadge icon="storefront-outline" />}
       trailing={<Pill {...STORE_APPEARANCE[status]} />}
       hasChevron={false}
-      footer={renderProblem(store)}
-      onPress={() => router.push(`/stores/${store.id}`)}
+      footer={renderErrorNotice(store)}
+      onPress={() => router.navigate(`/stores/${store.id}`)}
     />
   );
 });

@@ -3,10 +3,13 @@ import { useToast } from '../../../components/ToastProvider';
 import { useCurrentLocation } from '../../../domain/location/useCurrentLocation';
 import { useLocationTracker } from '../../../domain/location/useLocationTracker';
 import { storeText } from '../../../locales/stores';
+import { findDistanceKm } from '../../../utils/geo';
 import type { StorePin } from '../lib/storeForm';
 
 interface PinCapture {
   isLocating: boolean;
+  /** From the current fix to the pin; null when either is missing. */
+  distanceKm: number | null;
   /** Replaces the pin with a new fix. */
   capturePin: () => Promise<void>;
 }
@@ -37,5 +40,9 @@ export function usePinCapture(
     }
   }
 
-  return { isLocating, capturePin };
+  return {
+    isLocating,
+    distanceKm: pin && findDistanceKm(fix, pin),
+    capturePin,
+  };
 }

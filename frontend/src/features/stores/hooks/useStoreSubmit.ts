@@ -1,6 +1,5 @@
 import { useRef, useState } from 'react';
 import { useToast } from '../../../components/ToastProvider';
-import { useSaveAction } from '../../../components/useSaveAction';
 import { useRecordActions } from '../../../domain/records/useRecordActions';
 import { useRecords } from '../../../domain/records/useRecords';
 import {
@@ -8,14 +7,15 @@ import {
   type Duplicate,
 } from '../../../domain/stores/findDuplicate';
 import { useRetailers } from '../../../domain/territory/useTerritory';
+import { errorText } from '../../../locales/errors';
 import { storeText } from '../../../locales/stores';
 import { toTimestamp, type Timestamp } from '../../../utils/dates';
 import { listExistingShops, type ExistingShop } from '../lib/existingShops';
 import { toStoreFields, type ValidStoreValues } from '../lib/storeForm';
 
 export interface DuplicateWarning extends Duplicate<ExistingShop> {
-  saveAnyway: () => Promise<void>;
-  dismiss: () => void;
+  onConfirm: () => Promise<void>;
+  onClose: () => void;
 }
 
 interface StoreSubmitOptions {
@@ -37,29 +37,33 @@ export function useStoreSubmit({
   onSaved,
 }: StoreSubmitOptions): StoreSubmit {
   const { saveRecord } = useRecordActions();
-  const runSave = useSaveAction();
   const showToast = useToast();
   const { data: retailers = [] } = useRetailers();
   const { data: stores = [] } = useRecords('store');
   const [duplicateWarning, setDuplicateWarning] =
     useState<DuplicateWarning | null>(null);
-  const isSavedRef = useRef(false);
+  const hasSaveStartedRef = useRef(false);
 
-  function saveStore(values: ValidStoreValues): Promise<void> {
+  async function saveStore(values: ValidStoreValues): Promise<void> {
     setDuplicateWarning(null);
-    return runSave(async () => {
+    // A second save would be an edit, which the server refuses once the DMS has the store.
+    if (hasSaveStartedRef.current) {
+      return;
+    }
+    hasSaveStartedRef.current = true;
+    try {
       await saveRecord(
         'store',
         toStoreFields(values, createdAt ?? toTimestamp(new Date())),
       );
-      await clearDraft();
-      // A double tap saves the same id twice, but must leave the form once.
-      if (!isSavedRef.current) {
-        isSavedRef.current = true;
-        showToast({ message: storeText.form.saved });
-        onSaved();
-      }
-    });
+    } catch {
+      hasSaveStartedRef.current = false;
+      showToast({ message: errorText.STORAGE_FAILED, tone: 'danger' });
+      return;
+    }
+    await clearDraft();
+    showToast({ message: storeText.form.saved });
+    onSaved();
   }
 
   async function submitStore(values: ValidStoreValues): Promise<void> {
@@ -70,8 +74,8 @@ export function useStoreSubmit({
     if (duplicate) {
       setDuplicateWarning({
         ...duplicate,
-        saveAnyway: () => saveStore(values),
-        dismiss: () => setDuplicateWarning(null),
+        onConfirm: () => saveStore(values),
+        onClose: () => setDuplicateWarning(null),
       });
     } else {
       await saveStore(values);

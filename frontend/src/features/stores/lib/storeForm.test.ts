@@ -1,14 +1,17 @@
 import {
   createEmptyStoreValues,
+  hasUserInput,
   storeFormSchema,
   type StoreFormValues,
 } from './storeForm';
+
+const GPS_PIN = { lat: 13, lng: 80, accuracyMeters: 8, isMocked: false };
 
 function listErrorMessages(overrides: Partial<StoreFormValues>) {
   const { error } = storeFormSchema.safeParse({
     ...createEmptyStoreValues(),
     name: 'Velan Stores',
-    pin: { lat: 13, lng: 80, accuracyMeters: 8, isMocked: false },
+    pin: GPS_PIN,
     routeId: 'route-1',
     ...overrides,
   });
@@ -48,5 +51,22 @@ describe('storeFormSchema', () => {
     ],
   ])('rejects %s', (_case, overrides, expectedMessage) => {
     expect(listErrorMessages(overrides)).toEqual([expectedMessage]);
+  });
+});
+
+describe('hasUserInput', () => {
+  it.each<[boolean, string, Partial<StoreFormValues>]>([
+    [
+      false,
+      'the automatic pin and route',
+      { pin: GPS_PIN, routeId: 'route-1' },
+    ],
+    [true, 'a channel', { channel: 'Kirana' }],
+    [true, 'a moved pin', { pin: { ...GPS_PIN, accuracyMeters: null } }],
+    [true, 'a chosen route', { routeId: 'route-1', isRouteChosen: true }],
+  ])('returns %s for %s', (expected, _case, overrides) => {
+    expect(hasUserInput({ ...createEmptyStoreValues(), ...overrides })).toBe(
+      expected,
+    );
   });
 });

@@ -90,14 +90,15 @@ export function createEmptyStoreValues(): StoreFormValues {
   };
 }
 
-/** The pin and the route fill themselves in, so a draft with only those is not worth restoring. */
-export function hasUserInput({
-  name,
-  address,
-  photos,
-}: StoreFormValues): boolean {
+/** False when `values` holds only the automatic GPS pin and nearest route. */
+export function hasUserInput(values: StoreFormValues): boolean {
+  const { name, ownerLabel, channel, address, pin, isRouteChosen, photos } =
+    values;
   return (
-    name.trim() !== '' || address.trim() !== '' || photos.photoIds.length > 0
+    [name, ownerLabel, channel, address].some((text) => text.trim() !== '') ||
+    pin?.accuracyMeters === null ||
+    isRouteChosen ||
+    photos.photoIds.length > 0
   );
 }
 

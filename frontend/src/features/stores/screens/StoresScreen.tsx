@@ -51,7 +51,7 @@ export function StoresScreen(): ReactElement {
         <Button
           label={storeText.add}
           icon="add-outline"
-          onPress={() => router.push('/stores/new')}
+          onPress={() => router.navigate('/stores/new')}
         />
       }
     >

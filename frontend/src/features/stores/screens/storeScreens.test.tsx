@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import {
   buildRetailer,
@@ -184,6 +185,47 @@ describe('Add Store', () => {
     expect(screen.getByLabelText('Store name')).toHaveDisplayValue('Velan Sto');
   });
 
+  it('warns when a restored draft has a distant pin', async () => {
+    const app = await renderApp('/stores/new', { server: createServer() });
+    await enterText('Store name', 'Velan Sto');
+    await app.setDeviceState({ position: getPositionAtDistance(1) });
+
+    await app.restartApp('/stores/new');
+
+    expect(
+      screen.getByText(/^The pin is 1\.0 km from where you are/),
+    ).toBeOnTheScreen();
+  });
+
+  it('uploads once after a double tap on Save store', async () => {
+    const { server } = await renderApp('/stores/new', {
+      server: createServer(),
+    });
+    await enterText('Store name', 'Velan Stores');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Save store' }));
+    await pressButton('Save store');
+
+    expect(server.getRecords('store')).toMatchObject([{ revision: 1 }]);
+  });
+
+  it('saves on a second tap after a failed storage write', async () => {
+    const { server } = await renderApp('/stores/new', {
+      server: createServer(),
+    });
+    await enterText('Store name', 'Velan Stores');
+    jest
+      .mocked(AsyncStorage.multiSet)
+      .mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    await pressButton('Save store');
+
+    await pressButton('Save store');
+
+    expect(server.getRecords('store')).toMatchObject([
+      { name: 'Velan Stores' },
+    ]);
+  });
+
   it('lists a store saved offline as Pending', async () => {
     const app = await renderApp('/stores/new', { server: createServer() });
     await app.setDeviceState({ isOnline: false });
@@ -251,7 +293,7 @@ describe('My stores', () => {
     [{ state: 'synced', dmsCode: 'DMS-77' }, /Code DMS-77.*Synced/],
     [
       { state: 'rejected', rejectReason: 'GST number missing' },
-      /GST number missing.*Rejected/,
+      /Rejected.*GST number missing/,
     ],
   ] as const)(
     'polls a pending store and shows the result %j',
