@@ -54,6 +54,22 @@ export const screenStates: ScreenState[] = [
     },
   },
   {
+    name: 'dashboards-retailers-location-denied',
+    async open({ app }) {
+      await app.setDeviceState({ locationAccess: 'denied' });
+      await openDashboards(app, 'tab=retailers');
+    },
+  },
+  {
+    name: 'dashboards-retailers-no-matches',
+    async open({ app, page }) {
+      await openDashboards(app, 'tab=retailers');
+      await app.getButton('Search').click();
+      await page.getByPlaceholder(/^Search by name/).fill('Godavari');
+      await app.getText('No matches').waitFor();
+    },
+  },
+  {
     name: 'dashboards-route-picker',
     async open({ app, page }) {
       await openDashboards(app, 'tab=retailers');

@@ -48,7 +48,6 @@ export const dashboardText = {
     notVisited: 'Not visited',
     notBilled: 'Not billed',
     thisMonth: 'This month',
-    route: 'Route',
     allRoutes: 'All routes',
   },
   retailer: {
@@ -70,8 +69,5 @@ export const dashboardText = {
     stop: (slot: number) => `stop ${slot}`,
     morePlanned: (count: number) => `${count} more planned`,
     movedTo: (date: string) => `moved to ${date}`,
-    offline: 'Entries older than 90 days load when you are online.',
-    showOlder: 'Show older entries',
-    loadFailed: 'Could not load older entries.',
   },
 } as const;

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../../../components/Notice';
-import { useCachedQuery } from '../../../domain/queries/useCachedQuery';
+import { useDistributors } from '../../../domain/credit/useDistributors';
 import { commonText } from '../../../locales/common';
 import { dashboardText } from '../../../locales/dashboards';
-import { api } from '../../../services/api/generatedApi';
 
 interface DistributorFilterNoticeProps {
   distributorId: string;
@@ -14,10 +13,7 @@ export function DistributorFilterNotice({
   distributorId,
   onClear,
 }: DistributorFilterNoticeProps): ReactElement {
-  const { data: distributors } = useCachedQuery(
-    api.endpoints.getDistributors,
-    undefined,
-  );
+  const { data: distributors } = useDistributors();
   const distributor = distributors?.find(({ id }) => id === distributorId);
   return (
     <Notice

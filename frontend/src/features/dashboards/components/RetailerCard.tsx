@@ -67,7 +67,7 @@ export function RetailerCard({
             variant="secondary"
             size="compact"
             onPress={() =>
-              router.push(
+              router.navigate(
                 `/routes/${retailer.routeId}?retailerId=${retailer.id}`,
               )
             }

@@ -36,7 +36,7 @@ export const StockistRow = memo(function StockistRow({
           variant="secondary"
           size="compact"
           onPress={() =>
-            router.push(`/plan?partyType=stockist&partyId=${stockist.id}`)
+            router.navigate(`/plan?partyType=stockist&partyId=${stockist.id}`)
           }
         />
       }

@@ -62,7 +62,7 @@ function VisitRow({
       trailing={
         entry.syncState && <SyncStatePill syncState={entry.syncState} />
       }
-      onPress={() => router.push(`/plan?date=${entry.date}`)}
+      onPress={() => router.navigate(`/plan?date=${entry.date}`)}
     />
   );
 }
@@ -91,7 +91,9 @@ function InsightRow({
             {joinCaption(dateText, insight.text)}
           </AppText>
         }
-        footer={photos.length > 0 && <PhotoStrip photos={photos} />}
+        footer={
+          photos.length > 0 && <PhotoStrip key={insight.id} photos={photos} />
+        }
       />
     );
   }
@@ -100,7 +102,7 @@ function InsightRow({
       {...rowProps}
       subtitle={joinCaption(dateText, insight.text)}
       trailing={<SyncStatePill syncState={syncState} />}
-      onPress={() => router.push(`/insights/${insight.id}`)}
+      onPress={() => router.navigate(`/insights/${insight.id}`)}
     />
   );
 }

@@ -11,7 +11,7 @@ export interface RetailerFilter {
   isNotBilled: boolean;
 }
 
-export interface RetailerFilterContext {
+interface RetailerFilterContext {
   today: BusinessDate;
   visitedPartyIds: ReadonlySet<string>;
   routesById: ReadonlyMap<string, RouteDto>;

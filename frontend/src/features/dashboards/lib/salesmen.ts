@@ -13,7 +13,7 @@ export const SALESMAN_SORT_KEYS = [
 
 export type SalesmanSortKey = (typeof SALESMAN_SORT_KEYS)[number];
 
-export type ActivityCounters = Pick<
+type ActivityCounters = Pick<
   SalesmanDto,
   'calls' | 'productiveCalls' | 'orderValue'
 >;

@@ -42,14 +42,16 @@ export function RetailerScreen(): ReactElement {
               icon="calendar-outline"
               variant="secondary"
               onPress={() =>
-                router.push(`/plan?partyType=retailer&partyId=${retailerId}`)
+                router.navigate(
+                  `/plan?partyType=retailer&partyId=${retailerId}`,
+                )
               }
             />
             <Button
               label={text.newInsight}
               icon="add-outline"
               onPress={() =>
-                router.push(`/insights/new?retailerId=${retailerId}`)
+                router.navigate(`/insights/new?retailerId=${retailerId}`)
               }
             />
           </>
