@@ -23,5 +23,6 @@ export const useHomeFrameStyles = createUseStyles(({ colors }) => ({
     paddingLeft: 18,
     paddingRight: spacing.md,
   },
-  greetingText: { flex: 1 },
+  greetingContent: { flex: 1 },
+  greetingText: { maxWidth: '100%' },
 }));

@@ -16,6 +16,7 @@ import { useHomeFrameStyles } from './HomeFrame.styles';
 import { IconButton } from './IconButton';
 import { Pill } from './Pill';
 import { ScrollBody } from './ScrollBody';
+import { SplitRow } from './SplitRow';
 import type { RefreshHandler } from './useRefreshControl';
 import { WrongClockNotice } from './WrongClockNotice';
 
@@ -52,26 +53,30 @@ export function HomeFrame({
           <View style={[styles.circle, styles.bottomCircle]} />
         </View>
         <Card style={styles.greeting}>
-          <View style={styles.greetingText}>
-            <AppText variant="caption" color="secondary">
-              {formatDate(today, 'weekdayDayLongMonth')}
-            </AppText>
-            <AppText
-              role="heading"
-              variant="title"
-              color="title"
-              numberOfLines={1}
-            >
-              {navigationText.greeting(getGivenName(user.name))}
-            </AppText>
+          <View style={styles.greetingContent}>
+            <SplitRow>
+              <View style={styles.greetingText}>
+                <AppText variant="caption" color="secondary">
+                  {formatDate(today, 'weekdayDayLongMonth')}
+                </AppText>
+                <AppText
+                  role="heading"
+                  variant="title"
+                  color="title"
+                  numberOfLines={1}
+                >
+                  {navigationText.greeting(getGivenName(user.name))}
+                </AppText>
+              </View>
+              {badge ??
+                (!isOnline && (
+                  <Pill
+                    icon="cloud-offline-outline"
+                    label={commonText.read.offline}
+                  />
+                ))}
+            </SplitRow>
           </View>
-          {badge ??
-            (!isOnline && (
-              <Pill
-                icon="cloud-offline-outline"
-                label={commonText.read.offline}
-              />
-            ))}
           <IconButton
             icon="menu-outline"
             label={navigationText.openMenu}

@@ -18,6 +18,7 @@ export interface SearchFieldProps {
 
 export function SearchField(props: SearchFieldProps): ReactElement {
   const inputStyles = useInputStyles();
+  const isClearable = props.value !== '';
   return (
     <View>
       <Input
@@ -27,12 +28,12 @@ export function SearchField(props: SearchFieldProps): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={[inputStyles.withButton, styles.input]}
+        style={[isClearable && inputStyles.withButton, styles.input]}
       />
       <View style={styles.icon}>
         <Icon name="search-outline" size={18} color="secondary" />
       </View>
-      {props.value !== '' && (
+      {isClearable && (
         <View style={inputStyles.button}>
           <IconButton
             variant="plain"

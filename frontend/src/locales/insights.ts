@@ -21,7 +21,7 @@ export const insightText = {
     emptyTitle: 'No insights yet',
     emptyMessage:
       'Note feedback, competitor moves and stock as you see them. Your manager gets them once you have signal.',
-    noMatchesMessage: 'None of these insights is of that type.',
+    noMatchesMessage: 'You have no recent insights of this type.',
   },
   form: {
     newTitle: 'New Insight',

@@ -1,5 +1,5 @@
 import { createUseStyles } from '../../theme/createUseStyles';
-import { radius, spacing } from '../../theme/metrics';
+import { radius, sizes, spacing } from '../../theme/metrics';
 
 export const useDrawerStyles = createUseStyles(({ colors }) => ({
   overlay: {
@@ -24,7 +24,9 @@ export const useDrawerStyles = createUseStyles(({ colors }) => ({
     padding: spacing.md,
   },
   text: { flex: 1 },
-  items: { gap: spacing.xxs, paddingHorizontal: spacing.lg },
+  items: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  // Collapses on a short screen, so that every item fits without scrolling.
+  itemGap: { flexGrow: 1, maxHeight: 6 },
   footer: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
@@ -35,7 +37,7 @@ export const useDrawerStyles = createUseStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    minHeight: 48,
+    minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.sm,
     borderRadius: radius.button,
   },

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, {
   FadeIn,
@@ -107,13 +107,15 @@ export function Drawer({ onClose }: { onClose: () => void }): ReactElement {
             onPress={onClose}
           />
           {LINKS_BY_ROLE[user.role].map((link) => (
-            <DrawerItem
-              key={link.href}
-              icon={link.icon}
-              title={link.title}
-              badgeCount={link === SCREEN_LINKS.unsynced ? unsyncedCount : 0}
-              onPress={() => openLink(link)}
-            />
+            <Fragment key={link.href}>
+              <View style={styles.itemGap} />
+              <DrawerItem
+                icon={link.icon}
+                title={link.title}
+                badgeCount={link === SCREEN_LINKS.unsynced ? unsyncedCount : 0}
+                onPress={() => openLink(link)}
+              />
+            </Fragment>
           ))}
         </ScrollView>
         <View style={styles.footer}>

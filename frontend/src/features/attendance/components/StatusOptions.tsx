@@ -43,10 +43,13 @@ export function StatusOptions({
             <AppText variant="label" style={styles.label}>
               {label}
             </AppText>
-            <Icon
-              name={isSelected ? 'radio-button-on' : 'radio-button-off'}
-              color={isSelected ? 'brand' : 'secondary'}
-            />
+            <View style={styles.radio}>
+              <Icon
+                name={isSelected ? 'radio-button-on' : 'radio-button-off'}
+                size={16}
+                color={isSelected ? 'brand' : 'secondary'}
+              />
+            </View>
           </Touchable>
         );
       })}
@@ -61,6 +64,7 @@ const useStyles = createUseStyles(({ colors }) => ({
     alignItems: 'center',
     flexBasis: '45%',
     flexGrow: 1,
+    minHeight: 64,
     padding: 10,
     borderWidth: 1,
     borderColor: colors.border,
@@ -69,4 +73,6 @@ const useStyles = createUseStyles(({ colors }) => ({
   },
   selected: { padding: 9, borderWidth: 2, borderColor: colors.brandText },
   label: { flex: 1, marginLeft: spacing.sm },
+  // In the corner, so that the label keeps its width at large text sizes.
+  radio: { position: 'absolute', top: spacing.xs, right: 6 },
 }));

@@ -35,7 +35,6 @@ export const InsightRow = memo(function InsightRow({
           <ListRowContent
             leading={<IconBadge icon={icon} tone={tone} />}
             title={insight.retailerName ?? label}
-            titleLineCount={1}
             subtitle={insight.retailerName && label}
             trailing={
               <SyncStatePill syncState={insight.syncState} isSyncedVisible />
