@@ -1,27 +1,70 @@
 import assert from 'node:assert/strict';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { FRONTEND_DIRECTORY, runExpo } from './runExpo';
 
-const PLATFORMS = ['ios', 'android'];
 const DEVELOPMENT_SOURCE_PATTERN =
   /^[./]*(dev|e2e|benchmarks|frontend\/test)\/|\.test\.tsx?$/;
+const FONT_PATTERN = /\.(ttf|otf)$/;
 
-function listBundleSources(platform: string): string[] {
-  const bundleDirectory = path.join(
-    FRONTEND_DIRECTORY,
-    'dist/_expo/static/js',
-    platform,
+const APP_FONTS = [
+  'Ionicons.ttf',
+  'Manrope_500Medium.ttf',
+  'Manrope_600SemiBold.ttf',
+  'Manrope_700Bold.ttf',
+  'Manrope_800ExtraBold.ttf',
+];
+const FONTS_BY_PLATFORM = {
+  ios: APP_FONTS,
+  // expo-router imports this font for its native tabs; see docs/performance.md.
+  android: [...APP_FONTS, 'MaterialSymbols_400Regular.ttf'],
+};
+
+interface Bundle {
+  sizeBytes: number;
+  /** The paths of its modules and assets, from the repository root. */
+  sources: string[];
+}
+
+function readBundle(platform: string): Bundle {
+  const outputDirectory = path.join(FRONTEND_DIRECTORY, 'dist');
+  const { fileMetadata } = JSON.parse(
+    readFileSync(path.join(outputDirectory, 'metadata.json'), 'utf8'),
+  ) as { fileMetadata: Record<string, { bundle: string }> };
+  const metadata = fileMetadata[platform];
+  assert(metadata, `The export has no ${platform} bundle`);
+
+  const bundlePath = path.join(outputDirectory, metadata.bundle);
+  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
+    sources: string[];
+  };
+  return { sizeBytes: statSync(bundlePath).size, sources };
+}
+
+function assertProductionSources(platform: string, { sources }: Bundle): void {
+  assert(
+    sources.includes('/frontend/index.tsx'),
+    `The ${platform} source map lacks the production entry`,
   );
-  return readdirSync(bundleDirectory)
-    .filter((fileName) => fileName.endsWith('.map'))
-    .flatMap((fileName) => {
-      const sourceMap = readFileSync(
-        path.join(bundleDirectory, fileName),
-        'utf8',
-      );
-      return (JSON.parse(sourceMap) as { sources: string[] }).sources;
-    });
+  const developmentSources = sources.filter((source) =>
+    DEVELOPMENT_SOURCE_PATTERN.test(source),
+  );
+  assert.deepEqual(
+    developmentSources,
+    [],
+    `The ${platform} bundle contains ${developmentSources.join(', ')}`,
+  );
+  assert(
+    !sources.some((source) => source.includes('/zod/v4/locales/')),
+    `The ${platform} bundle contains every zod locale: import from "zod/v3", not "zod"`,
+  );
+}
+
+function listFonts({ sources }: Bundle): string[] {
+  return sources
+    .filter((source) => FONT_PATTERN.test(source))
+    .map((source) => path.basename(source))
+    .sort();
 }
 
 console.log(
@@ -35,19 +78,16 @@ console.log(
   ]),
 );
 
-for (const platform of PLATFORMS) {
-  const sources = listBundleSources(platform);
-  assert(
-    sources.includes('/frontend/index.tsx'),
-    `The ${platform} source map lacks the production entry`,
-  );
-  const developmentSources = sources.filter((source) =>
-    DEVELOPMENT_SOURCE_PATTERN.test(source),
-  );
+for (const [platform, expectedFonts] of Object.entries(FONTS_BY_PLATFORM)) {
+  const bundle = readBundle(platform);
+  assertProductionSources(platform, bundle);
+  const fonts = listFonts(bundle);
   assert.deepEqual(
-    developmentSources,
-    [],
-    `The ${platform} bundle contains ${developmentSources.join(', ')}`,
+    fonts,
+    expectedFonts,
+    `The ${platform} bundle has the fonts ${fonts.join(', ')}; expected ${expectedFonts.join(', ')}`,
   );
-  console.log(`${platform}: ${sources.length} source files, none from dev/`);
+  console.log(
+    `${platform}: ${Math.round(bundle.sizeBytes / 1000)} kB, ${fonts.length} fonts, ${bundle.sources.length} source files, none from dev/`,
+  );
 }

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
-import type { ZodType } from 'zod';
+import type { ZodType } from 'zod/v3';
 import { useSessionManager } from '../session/useSessionManager';
 
 export interface Draft<Values> {

@@ -1,4 +1,4 @@
-import type { ZodType } from 'zod';
+import type { ZodType } from 'zod/v3';
 import type { RecordType } from '../../services/sync/recordTypes';
 import { selectRecord } from '../records/recordSelectors';
 import { useAppSelector } from '../useAppStore';

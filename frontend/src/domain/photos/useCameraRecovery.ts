@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { useDraft } from '../drafts/useDraft';
 
 const formHrefSchema = z.object({

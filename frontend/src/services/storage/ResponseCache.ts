@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { parseJson } from '../../utils/json';
 import { listKeysWithPrefix, type KeyValueStorage } from './keyValueStorage';
 import { splitIntoChunks } from './splitIntoChunks';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { parseJson } from '../../utils/json';
 import type { KeyValueStorage } from '../storage/keyValueStorage';
 import { getUserPrefix } from '../storage/storageKeys';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { authText } from '../../../locales/auth';
 import { errorText } from '../../../locales/errors';
@@ -12,7 +12,7 @@ export const signInSchema = z.object({
     .string()
     .trim()
     .min(1, authText.emailRequired)
-    .pipe(z.email(authText.emailInvalid)),
+    .pipe(z.string().email(authText.emailInvalid)),
   password: z.string().min(1, authText.passwordRequired),
 });
 
@@ -27,11 +27,11 @@ export const changePasswordSchema = z
   })
   .refine((values) => values.newPassword !== values.currentPassword, {
     path: ['newPassword'],
-    error: errorText.PASSWORD_UNCHANGED,
+    message: errorText.PASSWORD_UNCHANGED,
   })
   .refine((values) => values.repeatedPassword === values.newPassword, {
     path: ['repeatedPassword'],
-    error: passwordText.mismatch,
+    message: passwordText.mismatch,
   });
 
 export type SignInValues = z.infer<typeof signInSchema>;

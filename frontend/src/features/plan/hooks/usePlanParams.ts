@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import { useToday } from '../../../domain/clock/useToday';
 import type { BusinessDate } from '../../../utils/dates';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { planText } from '../../../locales/plan';
 
@@ -14,7 +14,7 @@ export const PLAN_VIEW_OPTIONS = PLAN_VIEWS.map((value) => ({
 /** The query parameters of the plan screens. A malformed one is ignored. */
 export const planParamsSchema = z.object({
   view: z.enum(PLAN_VIEWS).catch('day'),
-  date: z.iso.date().optional().catch(undefined),
+  date: z.string().date().optional().catch(undefined),
   partyType: z.enum(['retailer', 'stockist']).catch('retailer'),
   partyId: z.string().optional().catch(undefined),
   routeId: z.string().optional().catch(undefined),

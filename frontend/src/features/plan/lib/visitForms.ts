@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { VisitParty } from '../../../domain/visits/createPlannedVisit';
 import { planText } from '../../../locales/plan';
@@ -27,7 +27,7 @@ export const visitFormSchema = z.object({
     (party) => party !== null,
     planText.form.partyRequired,
   ),
-  date: z.iso.date(),
+  date: z.string().date(),
   slot: z.number().nullable(),
   recurrence: z.enum(['none', 'weekly', 'monthly']),
   scope: z.enum(['single', 'following']),

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { storeText } from '../../../locales/stores';
 import { INPUT_LIMITS } from '../../../services/api/inputLimits';
 import { createRecordId } from '../../../services/sync/createRecordId';
@@ -35,7 +35,7 @@ function createOptionalTextSchema({
   maxLength,
 }: {
   maxLength: number;
-}): z.ZodString {
+}): z.ZodType<string> {
   return z
     .string()
     .trim()
@@ -68,8 +68,11 @@ export const storeFormSchema = storeDraftSchema.extend({
   address: createOptionalTextSchema(INPUT_LIMITS.storeAddress),
   pin: pinSchema
     .nullable()
-    .pipe(z.object(pinSchema.shape, storeText.pin.required)),
-  routeId: z.string().nullable().pipe(z.string(storeText.form.routeRequired)),
+    .pipe(z.object(pinSchema.shape, { message: storeText.pin.required })),
+  routeId: z
+    .string()
+    .nullable()
+    .pipe(z.string({ message: storeText.form.routeRequired })),
 });
 
 export type StorePin = z.infer<typeof pinSchema>;
