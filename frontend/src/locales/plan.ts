@@ -112,8 +112,8 @@ export const planText = {
     scopeLabel: 'Apply to',
     scope: { single: 'This visit', following: 'This and following' },
     deleteTitle: 'Delete repeating visit',
-    extend: 'Extend series',
-    until: (date: string) => `Keep repeating until ${date}`,
+    extend: 'Keep repeating',
+    until: (date: string) => `Extend these visits until ${date}`,
     ending: (count: number, month: string) =>
       `${formatCount(count, 'repeating visit ends', 'repeating visits end')} in ${month}`,
     extendAction: 'Extend',
@@ -178,7 +178,7 @@ export const planText = {
     openToday: 'Show today on the map',
     stopCount: (count: number) => formatCount(count, 'stop', 'stops'),
     notOnMap: 'Not on the map',
-    emptyMessage: 'Add visits to this day to see them on the map.',
+    emptyMessage: 'Add visits to this day to see them here.',
     backToPlan: 'Back to the plan',
     locationReason:
       'With location, the map shows where you are among your stops.',

@@ -1,15 +1,16 @@
+import { NO_BREAK_SPACE } from '../utils/text';
 import { formatCount } from './common';
 
 export const routeText = {
   listTitle: 'Routes',
   routeTitle: 'Route',
   routeCount: (count: number) => formatCount(count, 'route', 'routes'),
-  visitedCount: (count: number) => `${count} visited`,
+  visitedCount: (count: number) => `${count}${NO_BREAK_SPACE}visited`,
   visitedThisMonthCount: (count: number) => `${count} visited this month`,
   nearest: 'Nearest',
   selected: 'Selected',
   choosePinTitle: 'Tap a pin to navigate',
-  choosePinMessage: 'Ticked pins were visited this month',
+  choosePinMessage: 'Green means visited this month',
   planVisits: 'Plan visits on this route',
   emptyTitle: 'No retailers on this route',
   emptyMessage:

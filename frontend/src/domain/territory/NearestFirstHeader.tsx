@@ -9,6 +9,8 @@ interface NearestFirstHeaderProps {
   /** Such as "12 routes". */
   countLabel: string;
   detail?: string;
+  /** False when no item has coordinates, so that the list is in name order despite a fix. */
+  hasLocatedItems?: boolean;
   children: ReactNode;
 }
 
@@ -16,6 +18,7 @@ interface NearestFirstHeaderProps {
 export function NearestFirstHeader({
   countLabel,
   detail,
+  hasLocatedItems = true,
   children,
 }: NearestFirstHeaderProps): ReactElement {
   const { fix } = useLocationState();
@@ -26,7 +29,9 @@ export function NearestFirstHeader({
       <SectionLabel
         label={joinCaption(
           countLabel,
-          fix ? territoryText.nearestFirst : territoryText.byName,
+          fix && hasLocatedItems
+            ? territoryText.nearestFirst
+            : territoryText.byName,
         )}
         detail={detail}
       />

@@ -17,7 +17,8 @@ import type { BusinessDate, Month } from '../../utils/dates';
 import type { Plan } from './plan';
 import { useDayAppearance, VISIT_LOAD_LEVELS } from './useDayAppearance';
 
-const SKELETON_ROW_COUNT = 6;
+const SKELETON_WEEK_COUNT = 5;
+const DAYS_PER_WEEK = 7;
 
 interface PlanMonthCardProps {
   plan: Plan;
@@ -69,8 +70,13 @@ export function PlanMonthSkeleton(): ReactElement {
   return (
     <SkeletonBody>
       <Card>
-        {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
-          <SkeletonBlock key={index} height={48} />
+        <SkeletonBlock height={44} />
+        {Array.from({ length: SKELETON_WEEK_COUNT }, (_week, weekIndex) => (
+          <View key={weekIndex} style={styles.skeletonWeek}>
+            {Array.from({ length: DAYS_PER_WEEK }, (_day, dayIndex) => (
+              <SkeletonBlock key={dayIndex} width="13%" height={48} />
+            ))}
+          </View>
         ))}
       </Card>
       <SkeletonRows rowCount={2} />
@@ -85,6 +91,7 @@ const styles = StyleSheet.create({
     paddingTop: 10,
     paddingBottom: spacing.md,
   },
+  skeletonWeek: { flexDirection: 'row', justifyContent: 'space-between' },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

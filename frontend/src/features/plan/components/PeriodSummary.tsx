@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { FigureRow } from '../../../components/FigureRow';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { SplitRow } from '../../../components/SplitRow';
-import { AppText } from '../../../components/AppText';
 import { useRetailersById } from '../../../domain/territory/useTerritory';
 import { listStops, type Plan } from '../../../domain/visits/plan';
 import { getDisplayStatus } from '../../../domain/visits/visitStatus';
@@ -46,11 +46,6 @@ export function PeriodSummary({
       />
       {retailersById.size > 0 && (
         <>
-          <ProgressBar
-            label={planText.summary.coverage}
-            tone="info"
-            percent={calculatePercent(retailerCount, retailersById.size)}
-          />
           <SplitRow>
             <AppText variant="caption" color="secondary">
               {planText.summary.coverage}
@@ -59,6 +54,11 @@ export function PeriodSummary({
               {planText.summary.ratio(retailerCount, retailersById.size)}
             </AppText>
           </SplitRow>
+          <ProgressBar
+            label={planText.summary.coverage}
+            tone="info"
+            percent={calculatePercent(retailerCount, retailersById.size)}
+          />
         </>
       )}
     </Card>

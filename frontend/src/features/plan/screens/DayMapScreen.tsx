@@ -94,9 +94,13 @@ function DayMap({ plan }: { plan: Plan }): ReactElement {
                 formatRelativeDate(date, plan.today),
                 text.stopCount(stops.length),
               )}
-              detail={planText.day.distanceTotal(
-                formatDistance(calculatePathLengthKm(null, pins)),
-              )}
+              detail={
+                pins.length > 1
+                  ? planText.day.distanceTotal(
+                      formatDistance(calculatePathLengthKm(null, pins)),
+                    )
+                  : undefined
+              }
             />
           </>
         }

@@ -21,6 +21,7 @@ import { useVisitedPartyIds } from '../../../domain/visits/useVisitedPartyIds';
 import { routeText } from '../../../locales/routes';
 import { territoryText } from '../../../locales/territory';
 import { getMonth } from '../../../utils/dates';
+import { hasCoordinates } from '../../../utils/geo';
 import { useSearchResults } from '../../../utils/useSearchResults';
 import { RouteMap } from '../components/RouteMap';
 import { useRouteDetail } from '../hooks/useRouteDetail';
@@ -77,6 +78,7 @@ export function RouteScreen(): ReactElement {
     <NearestFirstHeader
       countLabel={territoryText.retailerCount(matches.length)}
       detail={routeText.visitedThisMonthCount(visitedCount)}
+      hasLocatedItems={matches.some(({ item }) => hasCoordinates(item))}
     >
       {/* During a search the map would push the matches under the keyboard. */}
       {searchText === '' && (

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '../../../../components/Button';
 import { CheckboxRow } from '../../../../components/CheckboxRow';
@@ -9,6 +10,8 @@ import type { Plan } from '../../../../domain/visits/plan';
 import { usePlanForm } from '../../../../domain/visits/usePlanForm';
 import { planText } from '../../../../locales/plan';
 import type { VisitFields } from '../../../../services/sync/recordTypes';
+import { createUseStyles } from '../../../../theme/createUseStyles';
+import { spacing } from '../../../../theme/metrics';
 import { formatDate } from '../../../../utils/dateFormat';
 import { joinCaption } from '../../../../utils/text';
 import { useKeySet } from '../../hooks/useKeySet';
@@ -44,6 +47,7 @@ function ExtendSeriesForm({
   lastVisits,
   onClose,
 }: ExtendSeriesProps): ReactElement {
+  const styles = useStyles();
   const { plan, isSaving, submitWrite } = usePlanForm('visit', currentPlan);
   const { keys: excludedIds, toggleKey } = useKeySet();
   const change = extendSeries(
@@ -68,17 +72,27 @@ function ExtendSeriesForm({
           />
         )}
       />
-      <SheetSection>
-        <OmissionNotice omissions={change.omissions} />
-        <Button
-          label={planText.addVisits(change.addedVisits.length)}
-          isDisabled={change.addedVisits.length === 0}
-          isLoading={isSaving}
-          onPress={() =>
-            submitWrite(change.write, describeAddition(change), onClose)
-          }
-        />
-      </SheetSection>
+      <View style={styles.footer}>
+        <SheetSection>
+          <OmissionNotice omissions={change.omissions} />
+          <Button
+            label={planText.addVisits(change.addedVisits.length)}
+            isDisabled={change.addedVisits.length === 0}
+            isLoading={isSaving}
+            onPress={() =>
+              submitWrite(change.write, describeAddition(change), onClose)
+            }
+          />
+        </SheetSection>
+      </View>
     </>
   );
 }
+
+const useStyles = createUseStyles(({ colors }) => ({
+  footer: {
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));
