@@ -36,7 +36,8 @@ test('a sheet opens again after its backdrop dismissed it', async ({
 });
 
 test('a toast stays above stacked bottom buttons', async ({ app, page }) => {
-  await page.setViewportSize({ width: 280, height: 640 });
+  // This width stacks the buttons, as large text does on a phone.
+  await page.setViewportSize({ width: 240, height: 640 });
   await app.signIn('supervisor');
   await app.openScreen('/plan');
 

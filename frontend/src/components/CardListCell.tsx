@@ -28,16 +28,17 @@ const useStyles = createUseStyles(({ colors }) => ({
   cell: {
     overflow: 'hidden',
     borderWidth: 1,
-    borderTopWidth: 0,
+    // The divider is the top border: FlashList can overlap a row's bottom by a fraction of a point.
+    borderBottomWidth: 0,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   first: {
-    borderTopWidth: 1,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
   last: {
+    borderBottomWidth: 1,
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
