@@ -1,5 +1,6 @@
 import type { SaveInsightDto } from '../../../frontend/src/services/api/generatedApi';
 import { NAMED_RETAILERS } from '../company/namedRetailers';
+import { COLLEAGUES } from '../company/people';
 import { getCyclicItem } from '../getCyclicItem';
 import { toFormData } from '../seedApi';
 import { drawShelfPhoto } from './drawPhotos';
@@ -109,9 +110,13 @@ export function generateInsights(
   const retailers = territory.retailers.filter(
     (retailer) => !NAMED_RETAILERS.includes(retailer),
   );
-  const contents = random.pickItems(CONTENTS, dayOffsets.length);
+  const colleagueIndex = COLLEAGUES.findIndex(
+    ({ email }) => email === territory.supervisor.email,
+  );
+  // Each colleague starts at another index, so today's Team Feed repeats no text.
+  const startIndex = 2 * Math.max(colleagueIndex, 0);
   return dayOffsets.map((dayOffset, index) => ({
-    ...getCyclicItem(contents, index),
+    ...getCyclicItem(CONTENTS, startIndex + index),
     retailerName: random.pickItem(retailers).name,
     dayOffset,
     minuteOfDay: random.nextInteger(10 * 60, (dayOffset === 0 ? 11 : 16) * 60),
