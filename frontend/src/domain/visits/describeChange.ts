@@ -5,7 +5,7 @@ import { groupBy } from '../../utils/groupBy';
 import { joinCaption } from '../../utils/text';
 import type { Omission, PlanChange } from './PlanEditor';
 
-const MAX_OMISSION_LINES = 5;
+const MAX_OMISSION_LINES = 3;
 
 /** "Thu, 21 Jan", "21 – 23 Jan" or "29 Jan – 2 Feb", for `dates` in ascending order. */
 export function formatDateSpan(

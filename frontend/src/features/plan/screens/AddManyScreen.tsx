@@ -123,7 +123,8 @@ function AddManyContent({ plan, query }: LoadedPlan): ReactElement {
           )
         }
       </QueryView>
-      {omissions.length > 0 && (
+      {/* During a search the notice and the keyboard would cover the matches. */}
+      {omissions.length > 0 && searchText === '' && (
         <View style={styles.omissions}>
           <OmissionNotice omissions={omissions} />
         </View>
