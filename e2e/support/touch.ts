@@ -3,6 +3,9 @@ import type { Locator } from '@playwright/test';
 const STEP_COUNT = 12;
 const STEP_DURATION_MS = 16;
 
+/** A release in motion starts a fling, and Chromium discards a tap that interrupts a fling. */
+const RELEASE_DELAY_MS = 150;
+
 interface TouchMove {
   deltaX?: number;
   deltaY?: number;
@@ -41,6 +44,7 @@ export async function moveTouch(
     });
     await page.waitForTimeout(STEP_DURATION_MS);
   }
+  await page.waitForTimeout(RELEASE_DELAY_MS);
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',
     touchPoints: [],
