@@ -20,7 +20,7 @@ export const dashboardText = {
     count: (count: number) => formatCount(count, 'salesman', 'salesmen'),
     calls: 'Calls',
     productiveCalls: 'Productive',
-    productiveShare: 'Share',
+    productiveShare: 'Strike rate',
     orderValue: 'Order value',
     monthOrders: (month: string) => `${month} orders`,
     inactive: 'Inactive',
@@ -31,9 +31,12 @@ export const dashboardText = {
     sortTitle: 'Sort salesmen by',
     sortedBy: (label: string) => `Sort by ${label}`,
     sortOptions: {
-      orderValue: { label: 'Order value', description: 'Highest first' },
+      orderValue: { label: 'Orders', description: 'Highest value first' },
       calls: { label: 'Calls', description: 'Most first' },
-      productiveShare: { label: 'Productive %', description: 'Highest first' },
+      productiveShare: {
+        label: 'Strike rate',
+        description: 'Most productive first',
+      },
       lastActive: { label: 'Last active', description: 'Longest ago first' },
       name: { label: 'Name', description: 'A to Z' },
     },
@@ -64,7 +67,7 @@ export const dashboardText = {
   timeline: {
     title: 'Visits and insights',
     emptyTitle: 'Nothing here yet',
-    emptyMessage: 'Your visits and insights for this shop appear here.',
+    emptyMessage: 'Your visits and insights appear here.',
     visit: (status: string) => `Visit ${status.toLowerCase()}`,
     stop: (slot: number) => `stop ${slot}`,
     morePlanned: (count: number) => `${count} more planned`,
