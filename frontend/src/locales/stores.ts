@@ -30,7 +30,7 @@ export const storeText = {
     awaitingUploadHint: 'It uploads by itself once you have signal',
     uploadFailed: 'Upload failed',
     awaitingDms: 'Waiting for the DMS',
-    awaitingDmsHint: 'It gets its code and joins the route once accepted',
+    awaitingDmsHint: 'It joins the route once accepted',
     dmsCode: (code: string) => `Code ${code}`,
   },
   openRetailer: 'Open retailer',

@@ -18,12 +18,14 @@ const MAX_NEARBY_DISTANCE_KM = 0.2;
 
 interface PinFieldProps {
   control: Control<StoreFormValues, unknown, ValidStoreValues>;
+  isNewStore: boolean;
   /** Null when there is no map to place the pin on. */
   onOpenEditor: (() => void) | null;
 }
 
 export function PinField({
   control,
+  isNewStore,
   onOpenEditor,
 }: PinFieldProps): ReactElement {
   const {
@@ -60,12 +62,14 @@ export function PinField({
           }
         />
       </Field>
-      {distanceKm !== null && distanceKm > MAX_NEARBY_DISTANCE_KM && (
-        <Notice
-          tone="warning"
-          message={text.distantPin(formatDistance(distanceKm))}
-        />
-      )}
+      {isNewStore &&
+        distanceKm !== null &&
+        distanceKm > MAX_NEARBY_DISTANCE_KM && (
+          <Notice
+            tone="warning"
+            message={text.distantPin(formatDistance(distanceKm))}
+          />
+        )}
       <LocationNotice reason={text.locationReason} />
     </>
   );

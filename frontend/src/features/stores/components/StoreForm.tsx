@@ -82,6 +82,7 @@ export function StoreForm({
         {editedStore && <RejectionNotice store={editedStore} />}
         <StoreFormFields
           form={form}
+          isNewStore={!editedStore}
           onOpenPinEditor={pinEditor.openEditor}
           onBeforeCamera={() => saveDraft(form.getValues())}
           onCameraBusyChange={setIsAddingPhoto}

@@ -14,6 +14,7 @@ const text = storeText.form;
 
 interface StoreFormFieldsProps {
   form: UseFormReturn<StoreFormValues, unknown, ValidStoreValues>;
+  isNewStore: boolean;
   onOpenPinEditor: (() => void) | null;
   onBeforeCamera: () => Promise<void>;
   onCameraBusyChange: (isBusy: boolean) => void;
@@ -21,6 +22,7 @@ interface StoreFormFieldsProps {
 
 export function StoreFormFields({
   form,
+  isNewStore,
   onOpenPinEditor,
   onBeforeCamera,
   onCameraBusyChange,
@@ -39,7 +41,11 @@ export function StoreFormFields({
         autoCorrect={false}
         returnKeyType="done"
       />
-      <PinField control={control} onOpenEditor={onOpenPinEditor} />
+      <PinField
+        control={control}
+        isNewStore={isNewStore}
+        onOpenEditor={onOpenPinEditor}
+      />
       <RouteField form={form} />
       <ChoiceField
         control={control}

@@ -47,6 +47,7 @@ function getDmsStep(store: LocalStore): Step {
     default:
       return {
         ...PENDING,
+        tone: store.syncState === 'synced' ? PENDING.tone : 'neutral',
         title: text.awaitingDms,
         subtitle: text.awaitingDmsHint,
       };
