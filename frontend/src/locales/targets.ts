@@ -35,7 +35,7 @@ export const targetText = {
     message: 'They appear here as soon as the back office sets them.',
     showType: (type: string) => `Show ${type} targets`,
     showThisMonth: 'Show this month',
-    refresh: 'Check again',
+    refresh: 'Refresh',
   },
   distributor: {
     title: 'Distributor',
@@ -43,6 +43,7 @@ export const targetText = {
     salesTitle: (monthName: string) => `${monthName} sales`,
     noTarget: 'No target set',
     sold: (achieved: string, target: string) => `Sold ${achieved} of ${target}`,
+    targetReached: (target: string) => `Target of ${target} reached`,
     sellingPerDay: 'Selling a day',
     neededPerDay: 'Needed a day',
     headingFor: 'Heading for',

@@ -27,6 +27,9 @@ export function GapCard({ month, progress }: GapCardProps): ReactElement {
   const { targetValue, achievedValue, percent, gap, pace } = progress;
   const monthName = formatDate(month, 'longMonth');
   const hasGap = gap !== null && gap > 0;
+  const targetCaption = hasGap
+    ? text.sold(formatMoney(achievedValue), formatMoney(targetValue))
+    : text.targetReached(formatMoney(targetValue));
 
   return (
     <Card>
@@ -40,9 +43,7 @@ export function GapCard({ month, progress }: GapCardProps): ReactElement {
       <AchievementBar progress={progress} />
       <SplitRow>
         <AppText variant="caption" color="secondary">
-          {gap === null
-            ? text.noTarget
-            : text.sold(formatMoney(achievedValue), formatMoney(targetValue))}
+          {gap === null ? text.noTarget : targetCaption}
         </AppText>
         {pace && (
           <AppText variant="caption" color="secondary">
