@@ -28,7 +28,8 @@
     transform: translateX(-160px);
   }
 
-  body > div {
+  #root,
+  [aria-modal][role='dialog']:not(#root *) {
     clip-path: inset(0 round 32px);
   }
 
