@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
-import tseslint from 'typescript-eslint';
+import { configs as typescriptConfigs } from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts', 'frontend/test/**'];
 
@@ -76,7 +76,7 @@ export default defineConfig(
   },
   {
     files: ['**/*.{ts,tsx}'],
-    extends: [tseslint.configs.recommendedTypeChecked],
+    extends: [typescriptConfigs.recommendedTypeChecked],
     languageOptions: {
       parserOptions: {
         project: './tsconfig.json',

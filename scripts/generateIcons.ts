@@ -38,12 +38,10 @@ async function generateIcons(): Promise<void> {
   const page = await browser.newPage();
   for (const { fileName, logoSizePx, backgroundSvg } of ICONS) {
     await page.setContent(createIconSvg(logoSizePx, backgroundSvg));
-    await page
-      .locator('svg')
-      .screenshot({
-        path: path.join(ROOT_DIRECTORY, 'frontend/assets', fileName),
-        omitBackground: true,
-      });
+    await page.locator('svg').screenshot({
+      path: path.join(ROOT_DIRECTORY, 'frontend/assets', fileName),
+      omitBackground: true,
+    });
   }
   await browser.close();
 }

@@ -114,12 +114,10 @@ describe('DMS forwarding', () => {
 
     await client.saveStore();
 
-    await expect
-      .poll(client.fetchStore)
-      .toMatchObject({
-        state: 'rejected',
-        rejectReason: FAKE_DMS_REJECT_REASON,
-      });
+    await expect.poll(client.fetchStore).toMatchObject({
+      state: 'rejected',
+      rejectReason: FAKE_DMS_REJECT_REASON,
+    });
   });
 
   it('forwards the corrected content of a resubmitted store', async () => {

@@ -18,6 +18,7 @@ import {
 } from '../server/serverEnvironment';
 import { TEST_LOGINS, TEST_PASSWORD } from '../testLogins';
 import { ensureDatabase } from './ensureDatabase';
+import { forwardServerOutput } from './forwardServerOutput';
 import { getFreePorts } from './getFreePorts';
 import { SetupError } from './SetupError';
 
@@ -84,9 +85,10 @@ async function startDevelopment(): Promise<void> {
     {
       cwd: BACKEND_DIRECTORY,
       env,
-      stdio: ['ignore', 'inherit', 'inherit'],
+      stdio: ['ignore', 'pipe', 'inherit'],
     },
   );
+  forwardServerOutput(api);
   const preview = startProcess(
     [EXPO_CLI_PATH, 'start', 'dev/browser', '--port', String(ports.preview)],
     {

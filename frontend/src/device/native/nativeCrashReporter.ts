@@ -17,8 +17,8 @@ function redactError(error: unknown): Error {
 
 /** Call only in a build that has the Firebase files: without them the module throws. */
 export function createCrashlyticsReporter(): CrashReporter {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- A static import would load Firebase in every build.
   const { getCrashlytics, recordError } =
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- A static import would load Firebase in every build.
     require('@react-native-firebase/crashlytics') as typeof CrashlyticsModule;
 
   // getCrashlytics installs a global handler, which must also receive redacted errors.
