@@ -2,6 +2,7 @@ import { ConsoleLogger } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { DataSource } from 'typeorm';
+import { AppHttpAdapter } from './app-http-adapter.js';
 import { AppModule } from './app.module.js';
 import { loadAppConfig } from './config/load-app-config.js';
 import { configureApp } from './configure-app.js';
@@ -14,11 +15,15 @@ const logger = new ConsoleLogger({ json: true, flattenParams: true });
 
 async function startServer(): Promise<void> {
   const { port } = loadAppConfig(process.env);
-  const app = await NestFactory.create<NestExpressApplication>(AppModule, {
-    logger,
-    bodyParser: false,
-    abortOnError: false,
-  });
+  const app = await NestFactory.create<NestExpressApplication>(
+    AppModule,
+    new AppHttpAdapter(),
+    {
+      logger,
+      bodyParser: false,
+      abortOnError: false,
+    },
+  );
   await assertMigrated(app.get(DataSource));
   configureApp(app);
   app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;

@@ -4,6 +4,7 @@ import { Test } from '@nestjs/testing';
 import supertest, { type Agent } from 'supertest';
 import { DataSource, type EntityManager } from 'typeorm';
 import { afterAll, beforeAll, inject } from 'vitest';
+import { AppHttpAdapter } from '../../src/app-http-adapter.js';
 import { AppModule } from '../../src/app.module.js';
 import { AppConfig } from '../../src/config/app-config.js';
 import { loadAppConfig } from '../../src/config/load-app-config.js';
@@ -35,9 +36,12 @@ export async function startTestServer(
     .overrideProvider(AppConfig)
     .useValue(loadAppConfig(environment))
     .compile();
-  const app = module.createNestApplication<NestExpressApplication>({
-    bodyParser: false,
-  });
+  const app = module.createNestApplication<NestExpressApplication>(
+    new AppHttpAdapter(),
+    {
+      bodyParser: false,
+    },
+  );
   configureApp(app);
   await app.listen(0, '127.0.0.1');
 
