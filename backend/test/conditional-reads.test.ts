@@ -1,5 +1,6 @@
 import { beforeAll, beforeEach, expect, it, vi } from 'vitest';
 import { setClock } from './support/clock.js';
+import { buildVisit, putVisit } from './support/record-requests.js';
 import { insertAttendance, insertInsight } from './support/stored-records.js';
 import {
   createDistributor,
@@ -55,6 +56,7 @@ beforeAll(async () => {
 });
 
 it.each([
+  '/visits',
   '/routes',
   '/retailers',
   '/stockists',
@@ -80,6 +82,25 @@ it.each(['/team', '/team/attendance', '/team-feed', '/overview'])(
 it('returns 200 after the data has changed', async () => {
   const status = await fetchRevalidationStatus(supervisor, '/stockists', () =>
     createStockist(server, { userId: supervisor.id }),
+  );
+
+  expect(status).toBe(200);
+});
+
+it.each([
+  ['is edited', { slot: 2 }],
+  ['moves out of the range', { date: '2026-07-01' }],
+])('returns 200 for /visits after a visit %s', async (_name, fields) => {
+  const route = await createRoute(server, { userId: supervisor.id });
+  const retailer = await createRetailer(server, { routeId: route.id });
+  const visit = buildVisit(retailer.id, { date: '2026-06-11' });
+  await putVisit(supervisor, visit).expect(200);
+
+  const status = await fetchRevalidationStatus(
+    supervisor,
+    '/visits?from=2026-06-01&to=2026-06-30',
+    () =>
+      putVisit(supervisor, visit, { baseRevision: 1, ...fields }).expect(200),
   );
 
   expect(status).toBe(200);

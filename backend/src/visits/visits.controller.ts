@@ -6,8 +6,10 @@ import {
   Param,
   Put,
   Query,
+  Res,
 } from '@nestjs/common';
 import { ApiExtension, ApiTags } from '@nestjs/swagger';
+import type { Response } from 'express';
 import { CurrentUser, Roles } from '../auth/auth.decorators.js';
 import type { AuthenticatedUser } from '../auth/authenticated-user.js';
 import { DateRangeQueryDto } from '../common/dto/date-range-query.dto.js';
@@ -30,11 +32,18 @@ export class VisitsController {
 
   /** The user's visits by date and slot, including tombstones. */
   @Get()
-  listVisits(
+  async listVisits(
     @CurrentUser() user: AuthenticatedUser,
     @Query() query: DateRangeQueryDto,
+    @Res({ passthrough: true }) response: Response,
   ): Promise<VisitDto[]> {
-    return this.visitsService.listVisits(user.id, query);
+    // Read before the visits, so that the ETag is never newer than the body.
+    const etag = await this.visitsService.getListEtag(user.id, query);
+    response.setHeader('ETag', etag);
+    // Express answers a fresh request with 304 and no body.
+    return response.req.fresh
+      ? []
+      : this.visitsService.listVisits(user.id, query);
   }
 
   /** Save or delete several visits, with one result each, in request order. */

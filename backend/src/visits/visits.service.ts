@@ -26,12 +26,30 @@ import { toVisitDto, type VisitDto } from './dto/visit.dto.js';
 import { visitWriter } from './visit-writer.js';
 import { Visit } from './visit.entity.js';
 
-const findVisits = defineQuery<
-  Visit,
-  [userId: string, from: string, to: string]
+type RangeParameters = [userId: string, from: string, to: string];
+
+const IN_RANGE = 'visit.userId = $1 AND visit.date BETWEEN $2 AND $3';
+
+/** Increment it when VisitDto changes, so that phones download their visits again. */
+const LIST_FORMAT_VERSION = 1;
+
+// Every write increments its visit's revision, so ids and revisions identify the list.
+const findListChecksum = defineQuery<
+  { checksum: string | null },
+  RangeParameters
 >((manager) =>
+  manager
+    .createQueryBuilder(Visit, 'visit')
+    .select(
+      'sum(uuid_hash_extended(visit.id, visit.revision))::text',
+      'checksum',
+    )
+    .where(IN_RANGE),
+);
+
+const findVisits = defineQuery<Visit, RangeParameters>((manager) =>
   selectProperties(manager, Visit, 'visit')
-    .where('visit.userId = $1 AND visit.date BETWEEN $2 AND $3')
+    .where(IN_RANGE)
     .orderBy({ 'visit.date': 'ASC', 'visit.slot': 'ASC', 'visit.id': 'ASC' }),
 );
 
@@ -55,6 +73,18 @@ export class VisitsService {
     private readonly dataSource: DataSource,
     private readonly config: AppConfig,
   ) {}
+
+  /** Reads only an index: every refresh revalidates months of visits that rarely change. */
+  async getListEtag(userId: string, query: DateRangeQueryDto): Promise<string> {
+    const { from, to } = resolveDateRange(query, this.config.company.timeZone);
+    const [{ checksum }] = await findListChecksum(
+      this.dataSource.manager,
+      userId,
+      from,
+      to,
+    );
+    return `W/"${LIST_FORMAT_VERSION}:${checksum ?? 0}"`;
+  }
 
   async listVisits(
     userId: string,

@@ -427,10 +427,17 @@ export class InitialSchema1799390251022 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
-            CREATE INDEX "visits_user_id_party_id_date_idx" ON "visits" ("user_id", "party_id", "date")
+            CREATE INDEX "visits_user_id_party_id_date_idx" ON "visits" (
+                "user_id",
+                "party_id",
+                "date",
+                "status",
+                "status_changed_at",
+                "deleted_at"
+            )
         `);
     await queryRunner.query(`
-            CREATE INDEX "visits_user_id_date_idx" ON "visits" ("user_id", "date")
+            CREATE INDEX "visits_user_id_date_idx" ON "visits" ("user_id", "date", "id", "revision")
         `);
     await queryRunner.query(`
             ALTER TABLE "users"
