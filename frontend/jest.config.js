@@ -34,6 +34,9 @@ function createNativeProject(platform) {
 module.exports = {
   // The first test of a run also transforms React Native.
   testTimeout: 180_000,
+  // Each screen test file loads the whole app; a worker with a large heap is slow to collect and to exit.
+  workerIdleMemoryLimit: '700MB',
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'logic',
