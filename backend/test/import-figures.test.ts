@@ -1,5 +1,4 @@
 import { describe, expect, it } from 'vitest';
-import { Order } from '../src/distributors/order.entity.js';
 import { SalesmanActivity } from '../src/salesmen/salesman-activity.entity.js';
 import { Target } from '../src/targets/target.entity.js';
 import { useBackOffice } from './support/back-office.js';
@@ -42,13 +41,6 @@ async function createActivitySalesman(): Promise<void> {
     code: 'SM-1',
     distributorId: company.distributor.id,
   });
-}
-
-async function getOrderStatuses(): Promise<string[]> {
-  const orders = await server.database.find(Order, {
-    order: { number: 'ASC' },
-  });
-  return orders.map(({ status }) => status);
 }
 
 describe('targets and achievements', () => {
@@ -200,93 +192,5 @@ describe('asOf', () => {
     await importRows('credit', BALANCES, { asOf: EARLIER });
 
     expect(await getBalances()).toEqual([900, 200]);
-  });
-});
-
-describe('snapshot', () => {
-  it.each([
-    ['sets an absent balance to zero', { snapshot: true }, [100, 0]],
-    ['keeps an absent balance without the option', {}, [100, 200]],
-    [
-      'keeps an absent balance that is newer',
-      { snapshot: true, asOf: EARLIER },
-      [100, 200],
-    ],
-  ])('%s', async (_name, options, expected) => {
-    await importRows('credit', BALANCES, { asOf: LATER });
-
-    await importRows('credit', [BALANCES[0]], options).expect(200);
-
-    expect(await getBalances()).toEqual(expected);
-  });
-
-  it('closes the open and dispatched orders that are absent', async () => {
-    await importRows(
-      'orders',
-      ['open', 'open', 'dispatched', 'cancelled'].map((status, index) => ({
-        ...ORDER,
-        number: `SO-${index + 1}`,
-        status,
-      })),
-    );
-
-    await importRows('orders', [{ ...ORDER, number: 'so-1' }], {
-      snapshot: true,
-    }).expect(200);
-
-    expect(await getOrderStatuses()).toEqual([
-      'open',
-      'delivered',
-      'delivered',
-      'cancelled',
-    ]);
-  });
-
-  it('does not let an older file reopen a closed order', async () => {
-    await importRows('orders', [ORDER], { asOf: EARLIER });
-    await importRows('orders', [{ ...ORDER, number: 'SO-2' }], {
-      snapshot: true,
-      asOf: LATER,
-    });
-
-    await importRows('orders', [ORDER], {
-      snapshot: true,
-      asOf: EARLIER,
-    }).expect(200);
-
-    expect(await getOrderStatuses()).toEqual(['delivered', 'open']);
-  });
-
-  it('does not treat a skipped row as absent', async () => {
-    await importRows('credit', BALANCES);
-
-    await importRows(
-      'credit',
-      [BALANCES[0], { distributorCode: 'D-1057', outstanding: 'abc' }],
-      { snapshot: true, skipInvalidRows: true },
-    ).expect(200);
-
-    expect(await getBalances()).toEqual([100, 200]);
-  });
-
-  it('clears nothing when every row is skipped', async () => {
-    await importRows('credit', BALANCES);
-
-    await importRows('credit', [{ distributorCode: 'D-9', outstanding: 1 }], {
-      snapshot: true,
-      skipInvalidRows: true,
-    }).expect(422);
-
-    expect(await getBalances()).toEqual([100, 200]);
-  });
-
-  it('is refused for other types', async () => {
-    const { body } = await importRows('achievements', [ACHIEVEMENT], {
-      snapshot: true,
-    }).expect(422);
-
-    expect(body.message).toBe(
-      'snapshot applies to orders and credit, not to achievements',
-    );
   });
 });

@@ -27,3 +27,6 @@ export class InvalidRowsException extends ApiException {
 
 /** Thrown by a cell parser; the caller adds the row, the column and the value. */
 export class InvalidCellError extends Error {}
+
+/** The cell is readable, and names no stored record. */
+export class UnknownReferenceError extends InvalidCellError {}

@@ -16,6 +16,9 @@ function describeRows(rowNumbers: number[]): string {
 
 /** Collects the errors, warnings and counts of one import. */
 export class ImportReporter {
+  /** The invalid rows whose key is unreadable, so that they could describe any record. */
+  readonly unidentifiedRowNumbers = new Set<number>();
+
   private readonly errors: RowErrorDto[] = [];
   private readonly invalidRowNumbers = new Set<number>();
   private readonly rowNumbersByWarning = new Map<string, number[]>();

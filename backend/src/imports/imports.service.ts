@@ -41,6 +41,24 @@ async function applyRowRules(
     : applyRowRules(validRows, definition, context, reporter);
 }
 
+/** No record is known to be absent while a skipped row could describe it. */
+async function applySnapshot(
+  listedKeys: string[],
+  definition: ImportDefinition,
+  context: ImportContext,
+  reporter: ImportReporter,
+): Promise<void> {
+  for (const rowNumber of reporter.unidentifiedRowNumbers) {
+    reporter.addWarning(
+      'Cleared no absent record, because a skipped row has no readable key',
+      rowNumber,
+    );
+  }
+  if (reporter.unidentifiedRowNumbers.size === 0) {
+    await definition.clearAbsentRecords?.(listedKeys, context);
+  }
+}
+
 @Injectable()
 export class ImportsService {
   /** Imports wait here, not on the database lock, where each would hold a pooled connection. */
@@ -143,6 +161,7 @@ export class ImportsService {
     const { rows, totalRow } = await parseRows(
       body,
       table.columns,
+      definition.keyColumns,
       context,
       reporter,
     );
@@ -179,7 +198,7 @@ export class ImportsService {
     // A store result can turn out to conflict only once its store is locked.
     assertNoErrors();
     if (options.snapshot) {
-      await definition.clearAbsentRecords?.([...rowsByKey.keys()], context);
+      await applySnapshot([...rowsByKey.keys()], definition, context, reporter);
     }
     return reporter.createReport(options.dryRun ?? false);
   }

@@ -1,7 +1,7 @@
 import { isEmail } from 'class-validator';
 import { normalizeCode } from '../../masters/normalize-code.js';
 import { normalizeEmail } from '../../users/normalize-email.js';
-import { InvalidCellError } from '../import-errors.js';
+import { InvalidCellError, UnknownReferenceError } from '../import-errors.js';
 import { isEmptyCell } from '../readers/sheet.js';
 import type { ColumnType, ReferenceType } from './column.js';
 
@@ -98,7 +98,9 @@ export function createReferenceType(
       return (cell) => {
         const id = idsByCell.get(cell);
         if (!id) {
-          throw new InvalidCellError(UNKNOWN_REFERENCE_CAUSES[type]);
+          // Throws for a rounded or misencoded code, which may belong to a stored record.
+          parseCode(cell);
+          throw new UnknownReferenceError(UNKNOWN_REFERENCE_CAUSES[type]);
         }
         return { id };
       };

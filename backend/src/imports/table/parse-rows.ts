@@ -6,7 +6,7 @@ import type {
   ParseContext,
   Row,
 } from '../columns/column.js';
-import { InvalidCellError } from '../import-errors.js';
+import { InvalidCellError, UnknownReferenceError } from '../import-errors.js';
 import type { ImportReporter } from '../import-reporter.js';
 import { type Cell, hasEncodingDamage, isEmptyCell } from '../readers/sheet.js';
 import type { TableColumn } from './find-table.js';
@@ -66,6 +66,7 @@ function parseTotalCell(cell: Cell, parse: CellParser<unknown>): unknown {
 export async function parseRows(
   { dataRows, grandTotalRow }: TableBody,
   columns: TableColumn[],
+  keyColumns: string[],
   context: ParseContext,
   reporter: ImportReporter,
 ): Promise<{ rows: Row<Columns>[]; totalRow?: Row<Columns> }> {
@@ -94,6 +95,10 @@ export async function parseRows(
           throw error;
         }
         reporter.rejectRow(row, name, error.message);
+        const isReadable = error instanceof UnknownReferenceError;
+        if (keyColumns.includes(name) && !isReadable) {
+          reporter.unidentifiedRowNumbers.add(rowNumber);
+        }
       }
     });
 

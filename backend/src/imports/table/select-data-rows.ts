@@ -26,6 +26,18 @@ const GROUP_TOTAL_LABEL =
 // The lookahead excludes place names, as in "Outlets in Thousand Lights".
 const SCALE_NOTE =
   /(?:^|\b(?:in|rs\.?|inr)|[(\p{Sc}]) ?(?:(?:lakh|lac|crore|thousand|million|['’]000)s?|(?<=in )cr)\b(?! (?!of |rupees)\p{L})/iu;
+const FOOTER_LABEL =
+  /^\W*(?:(?:report )?(?:generated|printed|exported|downloaded|prepared)(?::| (?:on|at|by|from)\b)|page \d+(?: of \d+)?$|end of (?:the )?report\W*$)/i;
+// A label and its value, or a print time and a page number.
+const MAX_FOOTER_CELL_COUNT = 2;
+
+function isFooterRow(cells: Cell[]): boolean {
+  const isFilled = (cell: Cell): boolean => !isEmptyCell(cell);
+  return (
+    FOOTER_LABEL.test(String(cells.find(isFilled))) &&
+    cells.filter(isFilled).length <= MAX_FOOTER_CELL_COUNT
+  );
+}
 
 /** A key such as the category "Colgate Total" is data; a group's total lacks part of the key. */
 function isTotalRow(cells: Cell[], keyIndexes: number[]): boolean {
@@ -91,11 +103,12 @@ function rejectShiftedRows(
         value: String(cells[headerWidth]),
         cause: `is beyond the ${headerWidth} columns of the header; put a value that contains the separator in double quotes`,
       });
+      reporter.unidentifiedRowNumbers.add(rowNumber);
     }
   }
 }
 
-/** Returns the rows below the header, without empty rows, totals and repeated headers. */
+/** Returns the rows below the header, without empty rows, totals, footers and repeated headers. */
 export function selectDataRows(
   table: Table,
   keyColumns: string[],
@@ -123,6 +136,8 @@ export function selectDataRows(
     if (isTotalRow(cells, keyIndexes)) {
       totalRows.push({ rowNumber, cells });
       reporter.addWarning('Ignored a total row', rowNumber);
+    } else if (isFooterRow(cells)) {
+      reporter.addWarning('Ignored a report footer', rowNumber);
     } else if (columns.every(({ index, header }) => cells[index] === header)) {
       reporter.addWarning('Ignored a repeated header', rowNumber);
     } else if (columns.every(({ index }) => isEmptyCell(cells[index]))) {
