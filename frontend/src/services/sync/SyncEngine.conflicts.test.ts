@@ -76,6 +76,18 @@ it('delivers an edit that restores the previous value after a lost response', as
   ]);
 });
 
+it('delivers a deletion that follows an undone Done whose response was lost', async () => {
+  server.addFault({ path: '/visits', drop: 'response', count: 1 });
+  await phone.updateRecord('visit', 'visit-1', { status: 'done' });
+  await phone.setOnline(false);
+  await phone.updateRecord('visit', 'visit-1', { status: 'planned' });
+  await phone.deleteRecord('visit', 'visit-1');
+
+  await phone.setOnline(true);
+
+  expect(server.getRecords('visit')).toEqual([]);
+});
+
 describe('while a request is in flight', () => {
   beforeEach(async () => {
     server.addFault({ path: '/insights', delayMs: 1_000 });
@@ -183,6 +195,18 @@ describe('with a second phone', () => {
     await offlinePhone.setOnline(true);
 
     expect(server.getRecords('visit')).toMatchObject([{ status: 'done' }]);
+  });
+
+  it('keeps a done visit that was deleted offline while still planned', async () => {
+    await offlinePhone.deleteRecord('visit', 'visit-1');
+    await phone.updateRecord('visit', 'visit-1', { status: 'done' });
+
+    await offlinePhone.setOnline(true);
+
+    expect(server.getRecords('visit')).toMatchObject([{ status: 'done' }]);
+    expect(offlinePhone.getRecords('visit')).toMatchObject([
+      { status: 'done', syncState: 'synced' },
+    ]);
   });
 
   it("does not combine one phone's status with the other's skip reason", async () => {

@@ -2,7 +2,7 @@ import { isObject } from '../../../utils/json';
 import type { SaveVisitsDto } from '../../api/generatedApi';
 import { createUnexpectedBodyError, toApiError } from '../../api/HttpClient';
 import { MAX_VISITS_PER_REQUEST } from '../../api/inputLimits';
-import type { LocalChange } from '../recordEntry';
+import type { LocalChange, ServerState } from '../recordEntry';
 import {
   FIX_FIELD_NAMES,
   type RecordDefinition,
@@ -23,6 +23,21 @@ function isReleasingCapacity({
     changedFields.includes('date') ||
     changedFields.includes('partyId')
   );
+}
+
+/** A mere reorder never restores a visit deleted elsewhere, and removing a plan never deletes a visit done elsewhere. */
+function isSuperseded(
+  { isDeleted, fields, changedFields }: LocalChange<'visit'>,
+  { record }: ServerState<'visit'>,
+): boolean {
+  if (record === null) {
+    return changedFields.every((name) => name === 'slot');
+  }
+  const isDoneElsewhere =
+    record.status === 'done' &&
+    fields.status === 'planned' &&
+    !changedFields.includes('status');
+  return isDeleted && isDoneElsewhere;
 }
 
 function toUploadResult(item: Record<string, unknown>): UploadResult {
@@ -74,11 +89,7 @@ export const visitDefinition: RecordDefinition<'visit'> = {
       : { error: createUnexpectedBodyError(request) };
   },
 
-  // A mere reorder never restores a visit that was deleted elsewhere.
-  isSuperseded: (change, stored) =>
-    stored.record === null &&
-    change.changedFields.every((name) => name === 'slot'),
-
+  isSuperseded,
   isPrerequisite: isReleasingCapacity,
   prerequisiteErrorCodes: ['DAY_FULL', 'DUPLICATE_VISIT'],
 };
