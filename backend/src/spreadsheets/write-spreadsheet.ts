@@ -2,6 +2,7 @@ import { createWriteStream } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { extname } from 'node:path';
 import { finished } from 'node:stream/promises';
+import { setImmediate } from 'node:timers/promises';
 import type { CellValue } from 'exceljs';
 import Papa from 'papaparse';
 
@@ -106,6 +107,8 @@ async function writeXlsx(
           cell.style = styles[columnNumber - 1];
         });
         row.commit();
+        // ExcelJS ignores backpressure: without this, uncompressed rows accumulate in memory.
+        await setImmediate();
       }
     }
     await workbook.commit();
