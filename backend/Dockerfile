@@ -18,4 +18,4 @@ USER node
 VOLUME /var/lib/beatbook/photos
 EXPOSE 3000
 HEALTHCHECK CMD ["node", "-e", "fetch(`http://127.0.0.1:${process.env.PORT || 3000}/health`).then(({ ok }) => process.exit(ok ? 0 : 1))"]
-CMD ["node", "dist/main.js"]
+CMD ["node", "--max-old-space-size=1800", "dist/main.js"]

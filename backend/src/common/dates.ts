@@ -13,7 +13,7 @@ export function isBusinessDate(value: unknown): value is string {
   return (
     typeof value === 'string' &&
     BUSINESS_DATE_PATTERN.test(value) &&
-    new Date(value).toISOString().startsWith(value)
+    new Date(value).getUTCDate() === Number(value.slice(8))
   );
 }
 

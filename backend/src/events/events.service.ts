@@ -30,7 +30,7 @@ interface EventStream {
 @Injectable()
 export class EventsService implements OnModuleInit, OnModuleDestroy {
   private readonly logger = new Logger(EventsService.name);
-  private readonly streams = new Set<EventStream>();
+  private readonly streamsByUserId = new Map<string, Set<EventStream>>();
   private heartbeatTimer: NodeJS.Timeout | undefined;
 
   constructor(
@@ -45,7 +45,7 @@ export class EventsService implements OnModuleInit, OnModuleDestroy {
     // A client refetches when it reconnects, so closing its stream makes up for lost notifications.
     // The listener also disconnects on shutdown, which open streams would otherwise block.
     this.listener.disconnections.subscribe(() =>
-      this.streams.forEach(({ subscriber }) => subscriber.complete()),
+      this.listStreams().forEach(({ subscriber }) => subscriber.complete()),
     );
     this.heartbeatTimer = setInterval(
       () => this.sendHeartbeats(),
@@ -66,17 +66,21 @@ export class EventsService implements OnModuleInit, OnModuleDestroy {
     }
     return new Observable((subscriber) => {
       const stream = { user, subscriber };
-      this.streams.add(stream);
-      subscriber.add(() => this.streams.delete(stream));
+      const streams = this.streamsByUserId.get(user.id) ?? new Set();
+      this.streamsByUserId.set(user.id, streams.add(stream));
+      subscriber.add(() => streams.delete(stream));
       subscriber.next(HEARTBEAT);
     });
   }
 
+  private listStreams(
+    userIds = [...this.streamsByUserId.keys()],
+  ): EventStream[] {
+    return userIds.flatMap((id) => [...(this.streamsByUserId.get(id) ?? [])]);
+  }
+
   private deliverNotification(notification: Notification): void {
-    const userIds = new Set(notification.userIds);
-    const streams = [...this.streams].filter(({ user }) =>
-      userIds.has(user.id),
-    );
+    const streams = this.listStreams(notification.userIds);
     if (notification.kind === 'event') {
       streams.forEach(({ subscriber }) =>
         subscriber.next({ data: notification.event }),
@@ -87,9 +91,10 @@ export class EventsService implements OnModuleInit, OnModuleDestroy {
   }
 
   private sendHeartbeats(): void {
-    this.streams.forEach(({ subscriber }) => subscriber.next(HEARTBEAT));
+    const streams = this.listStreams();
+    streams.forEach(({ subscriber }) => subscriber.next(HEARTBEAT));
     // A session that expires sends no notification.
-    void this.closeRevokedStreams([...this.streams]);
+    void this.closeRevokedStreams(streams);
   }
 
   private async closeRevokedStreams(streams: EventStream[]): Promise<void> {

@@ -1,3 +1,4 @@
+import type { Type } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
 import { ApiException } from '../common/errors/api.exception.js';
 import { ErrorCode } from '../common/errors/error-code.js';
@@ -30,6 +31,23 @@ const findEarlyTombstones = defineQuery<
     .andWhere('tombstone.recordKey = ANY($3)'),
 );
 
+/** The parameter is a JSON array of entities. A row of another user is left unchanged and is not returned. */
+function buildUpsertSql(manager: EntityManager, entity: Type): string {
+  const { tableName, columns } = manager.getRepository(entity).metadata;
+  const { driver } = manager.dataSource;
+  const names = columns.map(({ databaseName }) => `"${databaseName}"`);
+  const properties = columns.map(
+    (column) =>
+      `"${column.propertyName}" ${driver.normalizeType(column)}${column.isArray ? '[]' : ''}`,
+  );
+  return `
+    INSERT INTO ${tableName} (${names.join()})
+    SELECT * FROM json_to_recordset($1) AS record(${properties.join()})
+    ON CONFLICT (id) DO UPDATE SET ${names.map((name) => `${name} = EXCLUDED.${name}`).join()}
+    WHERE ${tableName}.user_id = EXCLUDED.user_id
+    RETURNING id`;
+}
+
 /** Locks, loads and saves the records of one type. Every method runs in the caller's transaction. */
 export class RecordWriter<
   Entity extends SyncedRecord,
@@ -40,6 +58,7 @@ export class RecordWriter<
     Entity,
     [userId: string, dates: string[]]
   >;
+  private upsertSql: string | undefined;
 
   constructor(private readonly type: RecordType<Entity, Content>) {
     this.findByIds = defineQuery((manager) =>
@@ -99,28 +118,10 @@ export class RecordWriter<
 
   /** Inserts or replaces whole rows in one statement. */
   async saveRecords(manager: EntityManager, records: Entity[]): Promise<void> {
-    const { tableName, columns } = manager.getRepository(
-      this.type.entity,
-    ).metadata;
-    const assignments = columns.map(
-      ({ databaseName }) => `"${databaseName}" = EXCLUDED."${databaseName}"`,
-    );
-    const rows = records.map((record) =>
-      Object.fromEntries(
-        columns.map((column) => [
-          column.databaseName,
-          record[column.propertyName as keyof Entity],
-        ]),
-      ),
-    );
-
-    const savedRows = await manager.query<unknown[]>(
-      `INSERT INTO ${tableName} SELECT * FROM json_populate_recordset(NULL::${tableName}, $1)
-       ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}
-       WHERE ${tableName}.user_id = EXCLUDED.user_id
-       RETURNING id`,
-      [JSON.stringify(rows)],
-    );
+    this.upsertSql ??= buildUpsertSql(manager, this.type.entity);
+    const savedRows = await manager.query<unknown[]>(this.upsertSql, [
+      JSON.stringify(records),
+    ]);
     // Another user, under their own lock, has created one of the ids since it was loaded.
     if (savedRows.length < records.length) {
       throw new ApiException(ErrorCode.NotFound, `${this.type.name} not found`);

@@ -1,5 +1,5 @@
-import { Controller, Get, Param, Query } from '@nestjs/common';
-import { ApiTags } from '@nestjs/swagger';
+import { Controller, Get, Header, Param, Query } from '@nestjs/common';
+import { ApiOkResponse, ApiTags } from '@nestjs/swagger';
 import { CurrentUser, Roles } from '../auth/auth.decorators.js';
 import type { AuthenticatedUser } from '../auth/authenticated-user.js';
 import { IdParamsDto } from '../common/dto/id-params.dto.js';
@@ -21,8 +21,10 @@ export class RetailersController {
 
   /** List the active retailers on the user's active routes by name. */
   @Get()
-  getRetailers(@CurrentUser() user: AuthenticatedUser): Promise<RetailerDto[]> {
-    return this.retailersService.getRetailers(user.id);
+  @Header('Content-Type', 'application/json')
+  @ApiOkResponse({ type: [RetailerDto] })
+  getRetailers(@CurrentUser() user: AuthenticatedUser): Promise<string> {
+    return this.retailersService.getRetailersJson(user.id);
   }
 
   /** List the user's own visits and insights at one retailer, latest date first. */

@@ -1,19 +1,73 @@
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { IsNull, Repository } from 'typeorm';
-import { AppConfig } from '../config/app-config.js';
-import { selectProperties } from '../database/define-query.js';
 import {
-  Insight,
-  InsightType,
-  type StockLevel,
-} from '../insights/insight.entity.js';
+  type EntityManager,
+  Repository,
+  type SelectQueryBuilder,
+} from 'typeorm';
+import { AppConfig } from '../config/app-config.js';
+import { defineQuery, selectProperties } from '../database/define-query.js';
+import { Insight, InsightType } from '../insights/insight.entity.js';
 import { Route } from '../routes/route.entity.js';
 import { Visit, VisitStatus } from '../visits/visit.entity.js';
-import type { RetailerDto } from './dto/retailer.dto.js';
 import { Retailer } from './retailer.entity.js';
 
-type RetailerRow = Omit<RetailerDto, 'lastVisitedAt' | 'lastStockLevel'>;
+/** Gives the text of `Date.toISOString`, whatever the connection's time zone. */
+function formatTimeSql(timeSql: string): string {
+  return `to_char(${timeSql} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+/** Selects the properties of RetailerDto. Parameters: user id, company time zone. */
+function selectRetailers(manager: EntityManager): SelectQueryBuilder<Retailer> {
+  const endOfVisitDate = `(visit.date + 1 - interval '1 second') AT TIME ZONE $2`;
+  const lastVisitedAt = manager
+    .createQueryBuilder(Visit, 'visit')
+    .select(
+      formatTimeSql(`max(least(visit.statusChangedAt, ${endOfVisitDate}))`),
+    )
+    .where('visit.userId = $1 AND visit.partyId = retailer.id')
+    .andWhere(`visit.status = '${VisitStatus.Done}'`)
+    .andWhere('visit.deletedAt IS NULL');
+  const lastStockLevel = manager
+    .createQueryBuilder(Insight, 'insight')
+    .select('insight.stockLevel')
+    .where('insight.userId = $1 AND insight.retailerId = retailer.id')
+    .andWhere(`insight.type = '${InsightType.Stock}'`)
+    .andWhere('insight.deletedAt IS NULL')
+    .orderBy({ 'insight.createdAt': 'DESC', 'insight.id': 'DESC' })
+    .limit(1);
+
+  return selectProperties(manager, Retailer, 'retailer', [
+    'id',
+    'code',
+    'name',
+    'routeId',
+    'address',
+    'channel',
+    'class',
+    'contactRole',
+    'lat',
+    'lng',
+  ])
+    .addSelect(formatTimeSql('retailer.lastOrderAt'), 'lastOrderAt')
+    .addSelect(`(${lastVisitedAt.getQuery()})`, 'lastVisitedAt')
+    .addSelect(`(${lastStockLevel.getQuery()})`, 'lastStockLevel')
+    .innerJoin(Route, 'route', 'route.id = retailer.routeId')
+    .where('route.userId = $1 AND route.isActive AND retailer.isActive');
+}
+
+const findRetailersJson = defineQuery<
+  { json: string },
+  [userId: string, timeZone: string]
+>((manager) =>
+  manager
+    .createQueryBuilder()
+    .select(
+      `coalesce(json_agg(dto ORDER BY lower(name), id), '[]')::text`,
+      'json',
+    )
+    .from(`(${selectRetailers(manager).getQuery()})`, 'dto'),
+);
 
 @Injectable()
 export class RetailersService {
@@ -23,80 +77,13 @@ export class RetailersService {
     private readonly config: AppConfig,
   ) {}
 
-  // Joined here, not in SQL: the planner assumes an average territory, and may choose a join that is quadratic in a large one.
-  async getRetailers(userId: string): Promise<RetailerDto[]> {
-    const [retailers, visitTimes, stockLevels] = await Promise.all([
-      this.findActiveRetailers(userId),
-      this.findLastVisitTimes(userId),
-      this.findLastStockLevels(userId),
-    ]);
-    return retailers.map((retailer) => ({
-      lastVisitedAt: visitTimes.get(retailer.id) ?? null,
-      lastStockLevel: stockLevels.get(retailer.id) ?? null,
-      ...retailer,
-    }));
-  }
-
-  private findActiveRetailers(userId: string): Promise<RetailerRow[]> {
-    return selectProperties(this.retailers.manager, Retailer, 'retailer', [
-      'id',
-      'code',
-      'name',
-      'routeId',
-      'address',
-      'channel',
-      'class',
-      'contactRole',
-      'lat',
-      'lng',
-      'lastOrderAt',
-    ])
-      .innerJoin(Route, 'route', 'route.id = retailer.routeId')
-      .where('route.userId = :userId', { userId })
-      .andWhere('route.isActive AND retailer.isActive')
-      .orderBy('lower(retailer.name)')
-      .addOrderBy('retailer.id')
-      .getRawMany<RetailerRow>();
-  }
-
-  private async findLastVisitTimes(userId: string): Promise<Map<string, Date>> {
-    const rows = await selectProperties(
+  /** PostgreSQL serialises this list, the API's largest, so that its rows never occupy the event loop. */
+  async getRetailersJson(userId: string): Promise<string> {
+    const [{ json }] = await findRetailersJson(
       this.retailers.manager,
-      Visit,
-      'visit',
-      ['partyId'],
-    )
-      .addSelect(
-        `max(least(visit.statusChangedAt, (visit.date + 1 - interval '1 second') AT TIME ZONE :timeZone))`,
-        'visitedAt',
-      )
-      .where({ userId, status: VisitStatus.Done, deletedAt: IsNull() })
-      .setParameter('timeZone', this.config.company.timeZone)
-      .groupBy('visit.partyId')
-      .getRawMany<{ partyId: string; visitedAt: Date }>();
-    return new Map(rows.map(({ partyId, visitedAt }) => [partyId, visitedAt]));
-  }
-
-  private async findLastStockLevels(
-    userId: string,
-  ): Promise<Map<string, StockLevel>> {
-    const rows = await selectProperties(
-      this.retailers.manager,
-      Insight,
-      'insight',
-      ['retailerId', 'stockLevel'],
-    )
-      .distinctOn(['insight.retailerId'])
-      .where({ userId, type: InsightType.Stock, deletedAt: IsNull() })
-      .andWhere('insight.retailerId IS NOT NULL')
-      .orderBy({
-        'insight.retailerId': 'ASC',
-        'insight.createdAt': 'DESC',
-        'insight.id': 'DESC',
-      })
-      .getRawMany<{ retailerId: string; stockLevel: StockLevel }>();
-    return new Map(
-      rows.map(({ retailerId, stockLevel }) => [retailerId, stockLevel]),
+      userId,
+      this.config.company.timeZone,
     );
+    return json;
   }
 }

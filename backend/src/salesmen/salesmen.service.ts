@@ -3,31 +3,18 @@ import { InjectRepository } from '@nestjs/typeorm';
 import { Repository } from 'typeorm';
 import { getCurrentMonth } from '../common/months.js';
 import { AppConfig } from '../config/app-config.js';
-import { selectProperties } from '../database/define-query.js';
+import { defineQuery, selectProperties } from '../database/define-query.js';
 import { Distributor } from '../distributors/distributor.entity.js';
 import type { SalesmanDto } from './dto/salesman.dto.js';
 import { SalesmanActivity } from './salesman-activity.entity.js';
 import { Salesman } from './salesman.entity.js';
 
-@Injectable()
-export class SalesmenService {
-  constructor(
-    @InjectRepository(Salesman) private readonly salesmen: Repository<Salesman>,
-    private readonly config: AppConfig,
-  ) {}
-
-  getSalesmen(
-    userId: string,
-    month = getCurrentMonth(this.config.company.timeZone),
-  ): Promise<SalesmanDto[]> {
-    return selectProperties(this.salesmen.manager, Salesman, 'salesman', [
-      'id',
-      'code',
-      'name',
-    ])
+const findSalesmen = defineQuery<SalesmanDto, [userId: string, month: string]>(
+  (manager) =>
+    selectProperties(manager, Salesman, 'salesman', ['id', 'code', 'name'])
       .addSelect('distributor.id', 'distributorId')
       .addSelect('distributor.name', 'distributorName')
-      .addSelect('CAST(:month AS text)', 'month')
+      .addSelect('$2::text', 'month')
       .addSelect('coalesce(activity.calls, 0)', 'calls')
       .addSelect('coalesce(activity.productiveCalls, 0)', 'productiveCalls')
       .addSelect('coalesce(activity.orderValue, 0)', 'orderValue')
@@ -48,13 +35,25 @@ export class SalesmenService {
       .leftJoin(
         SalesmanActivity,
         'activity',
-        'activity.salesmanId = salesman.id AND activity.month = :month',
+        'activity.salesmanId = salesman.id AND activity.month = $2',
       )
-      .where('distributor.userId = :userId')
+      .where('distributor.userId = $1')
       .andWhere('distributor.isActive AND salesman.isActive')
-      .setParameters({ userId, month })
       .orderBy('lower(salesman.name)')
-      .addOrderBy('salesman.id')
-      .getRawMany<SalesmanDto>();
+      .addOrderBy('salesman.id'),
+);
+
+@Injectable()
+export class SalesmenService {
+  constructor(
+    @InjectRepository(Salesman) private readonly salesmen: Repository<Salesman>,
+    private readonly config: AppConfig,
+  ) {}
+
+  getSalesmen(
+    userId: string,
+    month = getCurrentMonth(this.config.company.timeZone),
+  ): Promise<SalesmanDto[]> {
+    return findSalesmen(this.salesmen.manager, userId, month);
   }
 }

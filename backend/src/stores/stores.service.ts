@@ -4,6 +4,7 @@ import { InjectRepository } from '@nestjs/typeorm';
 import { type EntityManager, Repository } from 'typeorm';
 import { ApiException } from '../common/errors/api.exception.js';
 import { ErrorCode } from '../common/errors/error-code.js';
+import { defineQuery, selectProperties } from '../database/define-query.js';
 import { PhotosService } from '../photos/photos.service.js';
 import type { TombstoneDto } from '../records/dto/tombstone.dto.js';
 import { hasContent } from '../records/record-state.js';
@@ -18,6 +19,12 @@ import {
   toStoreContent,
 } from './store-writer.js';
 import { Store, StoreState } from './store.entity.js';
+
+const findStores = defineQuery<Store, [userId: string]>((manager) =>
+  selectProperties(manager, Store, 'store')
+    .where('store.userId = $1')
+    .orderBy({ 'store.createdAt': 'DESC', 'store.id': 'DESC' }),
+);
 
 function getPhotoIds(store: Store | null): string[] {
   return store?.photoId ? [store.photoId] : [];
@@ -43,10 +50,7 @@ export class StoresService {
   ) {}
 
   async listStores(userId: string): Promise<StoreDto[]> {
-    const stores = await this.stores.find({
-      where: { userId },
-      order: { createdAt: 'DESC', id: 'DESC' },
-    });
+    const stores = await findStores(this.stores.manager, userId);
     return stores.map(toStoreDto);
   }
 

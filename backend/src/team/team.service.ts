@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { Any, Between, DataSource, IsNull } from 'typeorm';
+import { DataSource, IsNull } from 'typeorm';
 import { Attendance } from '../attendance/attendance.entity.js';
 import {
   type AttendanceDto,
@@ -14,7 +14,7 @@ import {
   getMonthRange,
 } from '../common/months.js';
 import { AppConfig } from '../config/app-config.js';
-import { selectProperties } from '../database/define-query.js';
+import { defineQuery, selectProperties } from '../database/define-query.js';
 import { getPeriodParameters } from '../overview/kpi-period.js';
 import { Retailer } from '../retailers/retailer.entity.js';
 import { Stockist } from '../stockists/stockist.entity.js';
@@ -31,6 +31,16 @@ import {
   TEAM_ATTENDANCE_TOTALS_SQL,
   TEAM_DAY_TOTALS_SQL,
 } from './team-queries.js';
+
+const findLiveAttendance = defineQuery<
+  Attendance,
+  [userIds: string[], from: string, to: string]
+>((manager) =>
+  selectProperties(manager, Attendance, 'attendance')
+    .where('attendance.userId = ANY($1) AND attendance.deletedAt IS NULL')
+    .andWhere('attendance.date BETWEEN $2 AND $3')
+    .orderBy('attendance.date'),
+);
 
 @Injectable()
 export class TeamService {
@@ -115,18 +125,12 @@ export class TeamService {
     members: { id: string }[],
     { from, to }: { from: string; to: string },
   ): Promise<AttendanceDto[]> {
-    const records = await selectProperties(
+    const records = await findLiveAttendance(
       this.dataSource.manager,
-      Attendance,
-      'attendance',
-    )
-      .where({
-        userId: Any(members.map(({ id }) => id)),
-        date: Between(from, to),
-        deletedAt: IsNull(),
-      })
-      .orderBy('attendance.date')
-      .getRawMany<Attendance>();
+      members.map(({ id }) => id),
+      from,
+      to,
+    );
     return records.map(toAttendanceDto);
   }
 
