@@ -17,6 +17,10 @@ async function storeLongValues(server: TestServer): Promise<void> {
   await server.runQuery('UPDATE visits SET party_name = $1', [
     LONG_BUSINESS_NAME,
   ]);
+  await server.runQuery(
+    `UPDATE insights SET retailer_name = $1, text = repeat(text || ' ', 8) WHERE retailer_id IS NOT NULL`,
+    [LONG_BUSINESS_NAME],
+  );
   await server.runQuery('UPDATE routes SET name = $1', [LONG_BUSINESS_NAME]);
   await server.runQuery('UPDATE stores SET name = $1', [LONG_BUSINESS_NAME]);
   await server.runQuery('UPDATE stockists SET name = $1, stock_value = $2', [

@@ -93,3 +93,8 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* A browser scrolls hidden overflow to reveal a focused control, which would displace a sheet. A phone only clips it. */
+#root [style*='overflow: hidden'] {
+  overflow: clip !important;
+}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { commonText } from '../locales/common';
 import { spacing } from '../theme/metrics';
 import type { Tone } from '../theme/themes';
 import { AppText } from './AppText';
@@ -15,6 +16,8 @@ interface EmptyStateProps {
   message: string;
   tone?: Tone;
   action?: { label: string; onPress: PressHandler; icon?: IconName };
+  /** Without an `action`, offers Refresh: for data that only others can add. */
+  onRefresh?: PressHandler;
   /** For one section of a screen rather than its whole body. */
   isCompact?: boolean;
 }
@@ -24,7 +27,12 @@ export function EmptyState({
   title,
   message,
   tone,
-  action,
+  onRefresh,
+  action = onRefresh && {
+    label: commonText.refresh,
+    icon: 'refresh-outline',
+    onPress: onRefresh,
+  },
   isCompact = false,
 }: EmptyStateProps): ReactElement {
   return (

@@ -18,6 +18,7 @@ export const commonText = {
   navigate: 'Navigate',
   retry: 'Retry',
   save: 'Save',
+  refresh: 'Refresh',
   tryAgain: 'Try again',
   undo: 'Undo',
   loading: 'Loading',

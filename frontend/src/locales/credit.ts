@@ -25,5 +25,4 @@ export const creditText = {
   emptyTitle: 'No distributors yet',
   emptyMessage:
     'Their credit and orders appear here once the back office assigns them to you.',
-  refresh: 'Refresh',
 } as const;

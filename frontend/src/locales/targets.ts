@@ -35,7 +35,6 @@ export const targetText = {
     message: 'They appear here as soon as the back office sets them.',
     showType: (type: string) => `Show ${type} targets`,
     showThisMonth: 'Show this month',
-    refresh: 'Refresh',
   },
   distributor: {
     title: 'Distributor',

@@ -3,7 +3,6 @@ import { formatCount } from './common';
 export const teamText = {
   emptyTitle: 'No supervisors yet',
   emptyMessage: 'They appear here once the back office adds them to your team.',
-  refresh: 'Refresh',
   presentAt: (time: string) => `Present ${time}`,
   lastOnline: (time: string) => `online ${time}`,
   lastOnlineYesterday: 'online yesterday',

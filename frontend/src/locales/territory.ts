@@ -18,7 +18,6 @@ export const territoryText = {
   straightLine: 'Straight-line distances',
   locating: 'Finding your location…',
   noFix: 'No location',
-  refresh: 'Refresh',
   locationReason:
     'With your location, the nearest shops come first and each shows its distance.',
   empty: {

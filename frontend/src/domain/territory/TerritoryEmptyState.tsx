@@ -31,11 +31,7 @@ export function TerritoryEmptyState({
     <EmptyState
       icon={ICONS[listName]}
       {...territoryText.empty[listName]}
-      action={{
-        label: territoryText.refresh,
-        icon: 'refresh-outline',
-        onPress: query.refresh,
-      }}
+      onRefresh={query.refresh}
     />
   );
 }

@@ -21,7 +21,7 @@ export function NoTargetsState({
   const text = targetText.empty;
   const monthName = formatDate(filter.month, 'longMonth');
 
-  function getAction(): { label: string; onPress: () => unknown } {
+  function getAction(): { label: string; onPress: () => unknown } | undefined {
     if (availableType) {
       return {
         label: text.showType(availableType),
@@ -34,7 +34,7 @@ export function NoTargetsState({
         onPress: () => filter.setMonth(filter.currentMonth),
       };
     }
-    return { label: text.refresh, onPress: onRefresh };
+    return undefined;
   }
 
   return (
@@ -47,6 +47,7 @@ export function NoTargetsState({
       }
       message={text.message}
       action={getAction()}
+      onRefresh={onRefresh}
     />
   );
 }

@@ -48,7 +48,7 @@ export function CreditScreen(): ReactElement {
               icon={SCREEN_LINKS.credit.icon}
               title={creditText.emptyTitle}
               message={creditText.emptyMessage}
-              action={{ label: creditText.refresh, onPress: query.refresh }}
+              onRefresh={query.refresh}
             />
           ) : (
             <CardList

@@ -12,7 +12,7 @@ export function NoTeamState({
       icon="people-outline"
       title={teamText.emptyTitle}
       message={teamText.emptyMessage}
-      action={{ label: teamText.refresh, onPress: onRefresh }}
+      onRefresh={onRefresh}
     />
   );
 }

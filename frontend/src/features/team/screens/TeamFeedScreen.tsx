@@ -42,7 +42,7 @@ export function TeamFeedScreen(): ReactElement {
       icon={SCREEN_LINKS.teamFeed.icon}
       title={text.emptyTitle}
       message={text.emptyMessage}
-      action={{ label: teamText.refresh, onPress: query.refresh }}
+      onRefresh={query.refresh}
     />
   );
 
