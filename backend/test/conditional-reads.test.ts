@@ -56,7 +56,9 @@ beforeAll(async () => {
 });
 
 it.each([
+  '/attendance',
   '/visits',
+  '/insights',
   '/routes',
   '/retailers',
   '/stockists',

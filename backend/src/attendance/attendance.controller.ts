@@ -6,14 +6,17 @@ import {
   Param,
   Put,
   Query,
+  Res,
 } from '@nestjs/common';
 import { ApiExtension, ApiTags } from '@nestjs/swagger';
+import type { Response } from 'express';
 import { CurrentUser, Roles } from '../auth/auth.decorators.js';
 import type { AuthenticatedUser } from '../auth/authenticated-user.js';
-import { DateRangeQueryDto } from '../common/dto/date-range-query.dto.js';
 import { ApiRevisionConflict } from '../records/api-revision-conflict.decorator.js';
 import { BaseRevisionDto } from '../records/dto/base-revision.dto.js';
+import { RecordRangeQueryDto } from '../records/dto/changes-query.dto.js';
 import { TombstoneDto } from '../records/dto/tombstone.dto.js';
+import { resolveChangedSince } from '../records/list-etag.js';
 import { UserRole } from '../users/user.entity.js';
 import { MAX_LEAVE_DAYS_AHEAD } from './attendance-rules.js';
 import { AttendanceService } from './attendance.service.js';
@@ -29,11 +32,16 @@ export class AttendanceController {
 
   /** The user's attendance by date, including tombstones. */
   @Get()
-  listAttendance(
+  async listAttendance(
     @CurrentUser() user: AuthenticatedUser,
-    @Query() query: DateRangeQueryDto,
+    @Query() query: RecordRangeQueryDto,
+    @Res({ passthrough: true }) response: Response,
   ): Promise<AttendanceDto[]> {
-    return this.attendanceService.listAttendance(user.id, query);
+    const etag = await this.attendanceService.getListEtag(user.id, query);
+    const changedSince = resolveChangedSince(response, etag, query);
+    return changedSince
+      ? this.attendanceService.listAttendance(user.id, query, changedSince)
+      : [];
   }
 
   /** Mark or plan one date. Present is final. */

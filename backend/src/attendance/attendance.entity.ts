@@ -1,6 +1,9 @@
 import { Check, Column, Entity, Index, Unique } from 'typeorm';
 import { CoordinatesCheck, EnumCheck } from '../database/check.decorators.js';
-import { CapturedRecord } from '../records/synced-record.entity.js';
+import {
+  CapturedRecord,
+  LIST_ETAG_PROPERTIES,
+} from '../records/synced-record.entity.js';
 
 export enum AttendanceStatus {
   Present = 'present',
@@ -12,6 +15,11 @@ export enum AttendanceStatus {
 @Entity('attendance')
 @Unique(['userId', 'date'])
 @Index(['userId', 'receivedAt', 'id'])
+@Index('attendance_user_id_date_idx', [
+  'userId',
+  'date',
+  ...LIST_ETAG_PROPERTIES,
+])
 @EnumCheck('status', AttendanceStatus)
 @Check(`status <> 'present' OR marked_at IS NOT NULL`)
 @CoordinatesCheck()

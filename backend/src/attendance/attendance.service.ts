@@ -11,6 +11,7 @@ import { AppConfig } from '../config/app-config.js';
 import { defineQuery, selectProperties } from '../database/define-query.js';
 import { toLocationFix } from '../records/dto/save-record.dto.js';
 import type { TombstoneDto } from '../records/dto/tombstone.dto.js';
+import { buildChangedSinceSql, selectListEtag } from '../records/list-etag.js';
 import { notifyManager } from '../records/notify-manager.js';
 import { hasContent } from '../records/record-state.js';
 import { RecordWriter } from '../records/record-writer.js';
@@ -30,12 +31,21 @@ const writer = new RecordWriter<Attendance, AttendanceContent>({
   toDto: toAttendanceDto,
 });
 
+type RangeParameters = [userId: string, from: string, to: string];
+
+const IN_RANGE = 'attendance.userId = $1 AND attendance.date BETWEEN $2 AND $3';
+
+const findListEtag = defineQuery<{ etag: string }, RangeParameters>((manager) =>
+  selectListEtag(manager, Attendance, 'attendance').where(IN_RANGE),
+);
+
 const findAttendance = defineQuery<
   Attendance,
-  [userId: string, from: string, to: string]
+  [...RangeParameters, changedSince: Date]
 >((manager) =>
   selectProperties(manager, Attendance, 'attendance')
-    .where('attendance.userId = $1 AND attendance.date BETWEEN $2 AND $3')
+    .where(IN_RANGE)
+    .andWhere(buildChangedSinceSql('attendance', '$4'))
     .orderBy('attendance.date'),
 );
 
@@ -60,16 +70,26 @@ export class AttendanceService {
     private readonly config: AppConfig,
   ) {}
 
+  async getListEtag(userId: string, query: DateRangeQueryDto): Promise<string> {
+    const { manager } = this.attendance;
+    const { from, to } = resolveDateRange(query, this.config.company.timeZone);
+    const [{ etag }] = await findListEtag(manager, userId, from, to);
+    return etag;
+  }
+
   async listAttendance(
     userId: string,
     query: DateRangeQueryDto,
+    changedSince: Date,
   ): Promise<AttendanceDto[]> {
+    const { manager } = this.attendance;
     const { from, to } = resolveDateRange(query, this.config.company.timeZone);
     const records = await findAttendance(
-      this.attendance.manager,
+      manager,
       userId,
       from,
       to,
+      changedSince,
     );
     return records.map(toAttendanceDto);
   }

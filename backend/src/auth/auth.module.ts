@@ -19,6 +19,7 @@ import { SessionsService } from './sessions.service.js';
       useFactory: (config: AppConfig) => ({
         // A string secret would be parsed into a key on every verification.
         secret: createSecretKey(config.jwtSecret, 'utf8'),
+        signOptions: { noTimestamp: true },
         verifyOptions: { algorithms: ['HS256'] },
       }),
     }),

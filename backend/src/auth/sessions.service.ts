@@ -13,8 +13,8 @@ const TOKEN_LIFETIME_SECONDS = 30 * 24 * 60 * 60;
 const LAST_SEEN_RESOLUTION_MS = 60_000;
 const BEARER_PATTERN = /^Bearer (\S+)$/i;
 
+/** Every request carries the token, so it holds no more than this. */
 interface TokenPayload {
-  sub: string;
   sid: string;
   exp: number;
 }
@@ -89,14 +89,11 @@ export class SessionsService {
       userId,
       expiresAt: calculateExpiry(),
     });
-    return this.issueToken(userId, id, expiresAt);
+    return this.issueToken(id, expiresAt);
   }
 
   /** Earlier tokens stay valid until their own expiry, so a lost response does not end the session. */
-  async extendSession({
-    id,
-    sessionId,
-  }: AuthenticatedUser): Promise<IssuedToken> {
+  async extendSession({ sessionId }: AuthenticatedUser): Promise<IssuedToken> {
     const expiresAt = calculateExpiry();
     const { affected } = await this.dataSource.manager.update(
       Session,
@@ -106,7 +103,7 @@ export class SessionsService {
     if (affected === 0) {
       throw createRevokedError();
     }
-    return this.issueToken(id, sessionId, expiresAt);
+    return this.issueToken(sessionId, expiresAt);
   }
 
   async endSession({ id, sessionId }: AuthenticatedUser): Promise<void> {
@@ -137,13 +134,8 @@ export class SessionsService {
       .execute();
   }
 
-  private issueToken(
-    userId: string,
-    sessionId: string,
-    expiresAt: Date,
-  ): IssuedToken {
+  private issueToken(sessionId: string, expiresAt: Date): IssuedToken {
     const payload: TokenPayload = {
-      sub: userId,
       sid: sessionId,
       exp: expiresAt.getTime() / 1000,
     };

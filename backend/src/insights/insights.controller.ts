@@ -8,9 +8,11 @@ import {
   Param,
   Post,
   Query,
+  Res,
   UploadedFiles,
 } from '@nestjs/common';
 import { ApiTags } from '@nestjs/swagger';
+import type { Response } from 'express';
 import { CurrentUser, Roles } from '../auth/auth.decorators.js';
 import type { AuthenticatedUser } from '../auth/authenticated-user.js';
 import { IdParamsDto } from '../common/dto/id-params.dto.js';
@@ -18,6 +20,7 @@ import { AcceptPhotos } from '../photos/photo-upload.js';
 import { ApiRevisionConflict } from '../records/api-revision-conflict.decorator.js';
 import { BaseRevisionDto } from '../records/dto/base-revision.dto.js';
 import { TombstoneDto } from '../records/dto/tombstone.dto.js';
+import { resolveChangedSince } from '../records/list-etag.js';
 import { UserRole } from '../users/user.entity.js';
 import { InsightDto, InsightPageDto } from './dto/insight.dto.js';
 import { ListInsightsQueryDto } from './dto/list-insights-query.dto.js';
@@ -32,11 +35,16 @@ export class InsightsController {
 
   /** The user's insights, newest capture first, including tombstones. */
   @Get()
-  listInsights(
+  async listInsights(
     @CurrentUser() user: AuthenticatedUser,
     @Query() query: ListInsightsQueryDto,
+    @Res({ passthrough: true }) response: Response,
   ): Promise<InsightPageDto> {
-    return this.insightsService.listInsights(user.id, query);
+    const etag = await this.insightsService.getListEtag(user.id);
+    const changedSince = resolveChangedSince(response, etag, query);
+    return changedSince
+      ? this.insightsService.listInsights(user.id, query, changedSince)
+      : { items: [], nextCursor: null };
   }
 
   /** Create, replace or restore one insight with its photos. */

@@ -2,10 +2,11 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import type { AuthenticatedUser } from '../auth/authenticated-user.js';
 import { createPage, parseCursor } from '../common/pagination.js';
-import { selectProperties } from '../database/define-query.js';
+import { defineQuery, selectProperties } from '../database/define-query.js';
 import { createPhotoCountError } from '../photos/photo-upload.js';
 import { PhotosService } from '../photos/photos.service.js';
 import type { TombstoneDto } from '../records/dto/tombstone.dto.js';
+import { buildChangedSinceSql, selectListEtag } from '../records/list-etag.js';
 import { notifyManager } from '../records/notify-manager.js';
 import { loadPartyNames } from '../visits/party-names.js';
 import { PartyType } from '../visits/visit.entity.js';
@@ -21,6 +22,11 @@ import {
 } from './dto/save-insight.dto.js';
 import { insightWriter, toInsightContent } from './insight-writer.js';
 import { Insight } from './insight.entity.js';
+
+const findListEtag = defineQuery<{ etag: string }, [userId: string]>(
+  (manager) =>
+    selectListEtag(manager, Insight, 'insight').where('insight.userId = $1'),
+);
 
 async function loadRetailerName(
   manager: EntityManager,
@@ -39,12 +45,22 @@ export class InsightsService {
     private readonly photosService: PhotosService,
   ) {}
 
+  /** Covers all of the user's insights, so every page has the same one. */
+  async getListEtag(userId: string): Promise<string> {
+    const [{ etag }] = await findListEtag(this.dataSource.manager, userId);
+    return etag;
+  }
+
   async listInsights(
     userId: string,
     { from, cursor, limit }: ListInsightsQueryDto,
+    changedSince: Date,
   ): Promise<InsightPageDto> {
     const query = selectProperties(this.dataSource.manager, Insight, 'insight')
       .where('insight.userId = :userId', { userId })
+      .andWhere(buildChangedSinceSql('insight', ':changedSince'), {
+        changedSince,
+      })
       .orderBy({ 'insight.createdAt': 'DESC', 'insight.id': 'DESC' })
       .limit(limit + 1);
     if (from) {

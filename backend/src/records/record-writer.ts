@@ -2,6 +2,7 @@ import type { Type } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
 import { ApiException } from '../common/errors/api.exception.js';
 import { ErrorCode } from '../common/errors/error-code.js';
+import { declareProperties } from '../database/declare-properties.js';
 import {
   defineQuery,
   type Query,
@@ -34,15 +35,15 @@ const findEarlyTombstones = defineQuery<
 /** The parameter is a JSON array of entities. A row of another user is left unchanged and is not returned. */
 function buildUpsertSql(manager: EntityManager, entity: Type): string {
   const { tableName, columns } = manager.getRepository(entity).metadata;
-  const { driver } = manager.dataSource;
   const names = columns.map(({ databaseName }) => `"${databaseName}"`);
-  const properties = columns.map(
-    (column) =>
-      `"${column.propertyName}" ${driver.normalizeType(column)}${column.isArray ? '[]' : ''}`,
+  const properties = declareProperties(
+    manager.dataSource,
+    entity,
+    columns.map(({ propertyName }) => propertyName),
   );
   return `
     INSERT INTO ${tableName} (${names.join()})
-    SELECT * FROM json_to_recordset($1) AS record(${properties.join()})
+    SELECT * FROM json_to_recordset($1) AS record(${properties})
     ON CONFLICT (id) DO UPDATE SET ${names.map((name) => `${name} = EXCLUDED.${name}`).join()}
     WHERE ${tableName}.user_id = EXCLUDED.user_id
     RETURNING id`;

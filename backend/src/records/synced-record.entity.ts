@@ -1,6 +1,14 @@
 import { Column, ForeignKey, PrimaryGeneratedColumn } from 'typeorm';
 import { User } from '../users/user.entity.js';
 
+/** A user's rows are scattered over their table. With these in an index, a list's ETag reads none of them. */
+export const LIST_ETAG_PROPERTIES = [
+  'id',
+  'revision',
+  'receivedAt',
+  'deletedAt',
+];
+
 /** Columns shared by every record type that phones write. */
 export abstract class SyncedRecord {
   @PrimaryGeneratedColumn('uuid')

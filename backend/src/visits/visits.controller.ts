@@ -12,11 +12,12 @@ import { ApiExtension, ApiTags } from '@nestjs/swagger';
 import type { Response } from 'express';
 import { CurrentUser, Roles } from '../auth/auth.decorators.js';
 import type { AuthenticatedUser } from '../auth/authenticated-user.js';
-import { DateRangeQueryDto } from '../common/dto/date-range-query.dto.js';
 import { IdParamsDto } from '../common/dto/id-params.dto.js';
 import { ApiRevisionConflict } from '../records/api-revision-conflict.decorator.js';
 import { BaseRevisionDto } from '../records/dto/base-revision.dto.js';
+import { RecordRangeQueryDto } from '../records/dto/changes-query.dto.js';
 import { TombstoneDto } from '../records/dto/tombstone.dto.js';
+import { resolveChangedSince } from '../records/list-etag.js';
 import { UserRole } from '../users/user.entity.js';
 import { MAX_VISITS_PER_DAY } from './day-limits.js';
 import { SaveVisitDto } from './dto/save-visit.dto.js';
@@ -34,16 +35,14 @@ export class VisitsController {
   @Get()
   async listVisits(
     @CurrentUser() user: AuthenticatedUser,
-    @Query() query: DateRangeQueryDto,
+    @Query() query: RecordRangeQueryDto,
     @Res({ passthrough: true }) response: Response,
   ): Promise<VisitDto[]> {
-    // Read before the visits, so that the ETag is never newer than the body.
     const etag = await this.visitsService.getListEtag(user.id, query);
-    response.setHeader('ETag', etag);
-    // Express answers a fresh request with 304 and no body.
-    return response.req.fresh
-      ? []
-      : this.visitsService.listVisits(user.id, query);
+    const changedSince = resolveChangedSince(response, etag, query);
+    return changedSince
+      ? this.visitsService.listVisits(user.id, query, changedSince)
+      : [];
   }
 
   /** Save or delete several visits, with one result each, in request order. */

@@ -14,6 +14,7 @@ import { validateDto } from '../common/validation/validation.pipe.js';
 import { AppConfig } from '../config/app-config.js';
 import { defineQuery, selectProperties } from '../database/define-query.js';
 import type { TombstoneDto } from '../records/dto/tombstone.dto.js';
+import { buildChangedSinceSql, selectListEtag } from '../records/list-etag.js';
 import { notifyManager } from '../records/notify-manager.js';
 import { applyVisitChanges, type VisitOutcome } from './apply-visit-changes.js';
 import type { SaveVisitDto } from './dto/save-visit.dto.js';
@@ -30,27 +31,16 @@ type RangeParameters = [userId: string, from: string, to: string];
 
 const IN_RANGE = 'visit.userId = $1 AND visit.date BETWEEN $2 AND $3';
 
-/** Increment it when VisitDto changes, so that phones download their visits again. */
-const LIST_FORMAT_VERSION = 1;
-
-// Every write increments its visit's revision, so ids and revisions identify the list.
-const findListChecksum = defineQuery<
-  { checksum: string | null },
-  RangeParameters
->((manager) =>
-  manager
-    .createQueryBuilder(Visit, 'visit')
-    .select(
-      'sum(uuid_hash_extended(visit.id, visit.revision))::text',
-      'checksum',
-    )
-    .where(IN_RANGE),
+const findListEtag = defineQuery<{ etag: string }, RangeParameters>((manager) =>
+  selectListEtag(manager, Visit, 'visit').where(IN_RANGE),
 );
 
-const findVisits = defineQuery<Visit, RangeParameters>((manager) =>
-  selectProperties(manager, Visit, 'visit')
-    .where(IN_RANGE)
-    .orderBy({ 'visit.date': 'ASC', 'visit.slot': 'ASC', 'visit.id': 'ASC' }),
+const findVisits = defineQuery<Visit, [...RangeParameters, changedSince: Date]>(
+  (manager) =>
+    selectProperties(manager, Visit, 'visit')
+      .where(IN_RANGE)
+      .andWhere(buildChangedSinceSql('visit', '$4'))
+      .orderBy({ 'visit.date': 'ASC', 'visit.slot': 'ASC', 'visit.id': 'ASC' }),
 );
 
 function toResultDto(id: string, outcome: VisitOutcome): VisitResultDto {
@@ -74,24 +64,21 @@ export class VisitsService {
     private readonly config: AppConfig,
   ) {}
 
-  /** Reads only an index: every refresh revalidates months of visits that rarely change. */
   async getListEtag(userId: string, query: DateRangeQueryDto): Promise<string> {
+    const { manager } = this.dataSource;
     const { from, to } = resolveDateRange(query, this.config.company.timeZone);
-    const [{ checksum }] = await findListChecksum(
-      this.dataSource.manager,
-      userId,
-      from,
-      to,
-    );
-    return `W/"${LIST_FORMAT_VERSION}:${checksum ?? 0}"`;
+    const [{ etag }] = await findListEtag(manager, userId, from, to);
+    return etag;
   }
 
   async listVisits(
     userId: string,
     query: DateRangeQueryDto,
+    changedSince: Date,
   ): Promise<VisitDto[]> {
+    const { manager } = this.dataSource;
     const { from, to } = resolveDateRange(query, this.config.company.timeZone);
-    const visits = await findVisits(this.dataSource.manager, userId, from, to);
+    const visits = await findVisits(manager, userId, from, to, changedSince);
     return visits.map(toVisitDto);
   }
 

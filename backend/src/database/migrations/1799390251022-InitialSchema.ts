@@ -80,6 +80,9 @@ export class InitialSchema1799390251022 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
+            CREATE INDEX "attendance_user_id_date_idx" ON "attendance" ("user_id", "date", "id", "revision", "received_at", "deleted_at")
+        `);
+    await queryRunner.query(`
             CREATE INDEX "attendance_user_id_received_at_id_idx" ON "attendance" ("user_id", "received_at", "id")
         `);
     await queryRunner.query(`
@@ -237,7 +240,7 @@ export class InitialSchema1799390251022 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
-            CREATE INDEX "insights_user_id_date_idx" ON "insights" ("user_id", "date")
+            CREATE INDEX "insights_user_id_date_idx" ON "insights" ("user_id", "date", "id", "revision", "received_at", "deleted_at")
         `);
     await queryRunner.query(`
             CREATE INDEX "insights_user_id_retailer_id_idx" ON "insights" ("user_id", "retailer_id")
@@ -437,7 +440,7 @@ export class InitialSchema1799390251022 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
-            CREATE INDEX "visits_user_id_date_idx" ON "visits" ("user_id", "date", "id", "revision")
+            CREATE INDEX "visits_user_id_date_idx" ON "visits" ("user_id", "date", "id", "revision", "received_at", "deleted_at")
         `);
     await queryRunner.query(`
             ALTER TABLE "users"
@@ -712,6 +715,9 @@ export class InitialSchema1799390251022 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP INDEX "public"."attendance_user_id_received_at_id_idx"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."attendance_user_id_date_idx"
         `);
     await queryRunner.query(`
             DROP TABLE "attendance"

@@ -1,4 +1,5 @@
 import type { DataSource, ObjectType } from 'typeorm';
+import { declareProperties } from '../../database/declare-properties.js';
 
 type Property<Entity> = keyof Entity & string;
 
@@ -13,24 +14,6 @@ export interface UpsertTarget<Entity> {
   asOf?: Property<Entity>;
   /** Set to the current time when a value changes. */
   changedAt?: Property<Entity>;
-}
-
-/** Declares the JSON properties with their columns' types, so that an amount is rounded before it is compared. */
-function declareProperties<Entity>(
-  dataSource: DataSource,
-  entity: ObjectType<Entity>,
-  properties: string[],
-): string {
-  const { columns } = dataSource.getMetadata(entity);
-  return properties
-    .flatMap((name) => columns.filter((column) => column.propertyName === name))
-    .map((column) => {
-      const modifier = column.scale
-        ? `(${column.precision}, ${column.scale})`
-        : '';
-      return `"${column.propertyName}" ${dataSource.driver.normalizeType(column)}${modifier}`;
-    })
-    .join(', ');
 }
 
 /**

@@ -46,8 +46,8 @@ async function readRetailersOffline() {
 }
 
 describe('prefetch', () => {
-  it('takes 14 requests at sign-in', () => {
-    expect(server.requests).toHaveLength(14);
+  it('takes 12 requests at sign-in', () => {
+    expect(server.requests).toHaveLength(12);
   });
 
   it('makes a list that was never opened available offline', async () => {
@@ -62,7 +62,7 @@ describe('prefetch', () => {
     await phone.killAndRestart();
 
     expect(server.requests.map(({ status }) => status)).toEqual(
-      Array(13).fill(304),
+      Array(11).fill(304),
     );
   });
 

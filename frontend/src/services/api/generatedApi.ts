@@ -34,6 +34,7 @@ const injectedRtkApi = api
           params: {
             from: queryArg['from'],
             to: queryArg.to,
+            changesOnly: queryArg.changesOnly,
           },
         }),
         providesTags: ['attendance'],
@@ -173,6 +174,7 @@ const injectedRtkApi = api
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
+            changesOnly: queryArg.changesOnly,
             from: queryArg['from'],
           },
         }),
@@ -322,6 +324,7 @@ const injectedRtkApi = api
           params: {
             from: queryArg['from'],
             to: queryArg.to,
+            changesOnly: queryArg.changesOnly,
           },
         }),
         providesTags: ['visits'],
@@ -362,6 +365,8 @@ export type ListAttendanceApiArg = {
   from?: string;
   /** Inclusive. The range spans at most 732 days, which is also the default. */
   to?: string;
+  /** Lets the server omit the records that are unchanged since the ETag in If-None-Match. */
+  changesOnly?: boolean;
 };
 export type SaveAttendanceApiResponse = /** status 200  */ AttendanceDto;
 export type SaveAttendanceApiArg = {
@@ -439,6 +444,8 @@ export type ListInsightsApiArg = {
   /** The nextCursor of the previous page. */
   cursor?: string;
   limit?: number;
+  /** Lets the server omit the records that are unchanged since the ETag in If-None-Match. */
+  changesOnly?: boolean;
   /** The earliest capture date to include. */
   from?: string;
 };
@@ -530,6 +537,8 @@ export type ListVisitsApiArg = {
   from?: string;
   /** Inclusive. The range spans at most 732 days, which is also the default. */
   to?: string;
+  /** Lets the server omit the records that are unchanged since the ETag in If-None-Match. */
+  changesOnly?: boolean;
 };
 export type SaveVisitsApiResponse = /** status 200  */ VisitResultDto[];
 export type SaveVisitsApiArg = {

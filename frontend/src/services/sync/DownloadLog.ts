@@ -8,7 +8,9 @@ const downloadSchema = z.object({
   fetchedAtMs: z.number(),
   /** The phone has every record from this date on. Null when it has all of them. */
   startDate: z.string().nullable(),
-  etagsByUrl: z.record(z.string(), z.string().nullable()),
+  /** Valid while the recent range equals `range`. */
+  etag: z.string().nullable(),
+  range: z.object({ from: z.string(), to: z.string() }),
   /** Where a paged list continues before `startDate`. */
   nextCursor: z.string().nullable(),
 });
@@ -57,7 +59,7 @@ export class DownloadLog {
   /** Makes the next downloads unconditional, which restores records that storage has lost. */
   async clearEtags(): Promise<void> {
     for (const [type, download] of [...this.downloads]) {
-      await this.saveDownload(type, { ...download, etagsByUrl: {} });
+      await this.saveDownload(type, { ...download, etag: null });
     }
   }
 

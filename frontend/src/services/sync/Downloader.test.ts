@@ -81,6 +81,55 @@ it('keeps the identity of the records that a refresh leaves unchanged', async ()
   expect(phone.getRecords('visit')[0]).toBe(visit);
 });
 
+describe('a refresh', () => {
+  it('asks only for the changes since the last download', async () => {
+    const phone = await createSignedInPhone(server);
+
+    await phone.startRefresh('visit');
+
+    expect(server.requests.at(-1)).toMatchObject({
+      params: { changesOnly: 'true' },
+      etag: expect.any(String),
+    });
+  });
+
+  it('keeps the records that the server omits', async () => {
+    server.addRecords('visit', [buildVisit({ id: 'visit-1' })]);
+    const phone = await createSignedInPhone(server);
+    server.addFault({ path: '/visits', status: 200, body: [] });
+
+    await phone.startRefresh('visit');
+
+    expect(phone.getRecords('visit')).toMatchObject([{ id: 'visit-1' }]);
+  });
+
+  it('keeps the cursor of older insights when the changes fit on one page', async () => {
+    addInsights(250, '2026-06-10T10:00:00+05:30');
+    const phone = await createSignedInPhone(server);
+    const body = { items: [buildInsight()], nextCursor: null };
+    server.addFault({ path: '/insights', status: 200, body });
+
+    await phone.startRefresh('insight');
+
+    expect(phone.store.getState().records.downloads.insight).toMatchObject({
+      startDate: '2026-06-10',
+      nextCursor: expect.any(String),
+    });
+  });
+
+  it('asks for the whole list once the date range has moved', async () => {
+    const phone = await createSignedInPhone(server);
+    jest.setSystemTime(Date.now() + 14 * DAY_MS);
+
+    await phone.startRefresh('visit');
+
+    expect(server.requests.at(-1)).toMatchObject({
+      path: '/visits',
+      etag: null,
+    });
+  });
+});
+
 it('evicts an old synced record and keeps an old unsynced one', async () => {
   const phone = await createSignedInPhone(server);
   await phone.saveRecord('visit', { id: 'synced-visit', date: '2026-06-01' });

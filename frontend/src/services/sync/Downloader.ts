@@ -6,7 +6,6 @@ import {
 } from '../../utils/dates';
 import { isObject } from '../../utils/json';
 import { ApiRequestError, SIGNED_OUT_ERROR } from '../api/apiError';
-import { getRequestUrl } from '../api/getRequestUrl';
 import {
   createUnexpectedBodyError,
   DOWNLOAD_TIMEOUT_MS,
@@ -15,16 +14,17 @@ import {
 } from '../api/HttpClient';
 import type { Download, DownloadLog } from './DownloadLog';
 import { getDefinition } from './recordFields';
-import { getHistoryStartDate, listRecentRanges } from './recordRanges';
+import { getRecentRange } from './recordRanges';
 import type { RecordStore } from './RecordStore';
-import type { DatedRecordType, RecordType, ServerRecord } from './recordTypes';
+import {
+  isDatedRecordType,
+  type DatedRecordType,
+  type RecordType,
+  type ServerRecord,
+} from './recordTypes';
 import { applyDownload } from './serverTransitions';
 import type { SyncClock } from './syncClock';
 
-const DATED_LIST_URLS: Record<DatedRecordType, string> = {
-  attendance: '/attendance',
-  visit: '/visits',
-};
 const INSIGHT_PAGE_SIZE = 200;
 // A save by the user waits for one batch at most.
 const MERGE_BATCH_SIZE = 500;
@@ -36,36 +36,41 @@ export interface DownloaderOptions {
   clock: SyncClock;
 }
 
-interface RecordList<Type extends RecordType> {
-  records: ServerRecord<Type>[];
+interface RecordList {
+  /** The date of the list's last record. */
+  lastDate: BusinessDate | undefined;
   nextCursor: string | null;
   etag: string | null;
 }
 
-type ListState = Omit<Download, 'fetchedAtMs'>;
+type ListState = Pick<Download, 'etag' | 'startDate' | 'nextCursor'>;
 
 /** Merges the server's copies into `RecordStore`. A failed request rejects with `ApiRequestError`. */
 export class Downloader {
   constructor(private readonly options: DownloaderOptions) {}
 
-  /** Downloads the last 90 days and everything later. */
+  /** Downloads the last 90 days and everything later: in full when that range has moved, otherwise only the changes. */
   async downloadRecentRecords(type: RecordType): Promise<void> {
     const { clock, downloadLog } = this.options;
-    const listState = await this.downloadLists(
-      type,
-      toBusinessDate(clock.getNow()),
-    );
+    const range = getRecentRange(toBusinessDate(clock.getNow()));
+    const request = createListRequest(type, range);
+    const previous = downloadLog.getDownload(type);
+    const isSameRange =
+      previous?.range.from === range.from && previous.range.to === range.to;
+
+    const listState =
+      isSameRange && previous.etag
+        ? await this.downloadChanges(type, request, previous)
+        : await this.downloadPages(type, request, range.from);
     await downloadLog.saveDownload(type, {
       ...listState,
+      range,
       fetchedAtMs: clock.getNow().getTime(),
     });
   }
 
   async downloadRange(type: DatedRecordType, range: DateRange): Promise<void> {
-    await this.downloadList(type, {
-      url: DATED_LIST_URLS[type],
-      params: range,
-    });
+    await this.downloadList(type, createListRequest(type, range));
   }
 
   /** Resolves to the cursor of the following page. */
@@ -81,7 +86,7 @@ export class Downloader {
     await this.downloadList('store', { url: `/stores/${storeId}` });
   }
 
-  /** Removes the synced records that precede the last download, so that no ETag covers them. */
+  /** Removes the synced records that precede the last download's `startDate`. */
   evictOldRecords(): Promise<void> {
     const { recordStore, downloadLog } = this.options;
     return recordStore.updateEntries(() =>
@@ -95,82 +100,44 @@ export class Downloader {
     );
   }
 
-  private downloadLists(
+  /** The records that the server omits are already on the phone, so only the ETag is new. */
+  private async downloadChanges(
     type: RecordType,
-    today: BusinessDate,
+    { url, params }: HttpRequest,
+    previous: Download,
   ): Promise<ListState> {
-    const startDate = getHistoryStartDate(today);
-    if (type === 'insight') {
-      return this.downloadInsightPages(startDate);
-    }
-    if (type === 'store') {
-      return this.downloadUnpagedLists(type, [{ url: '/stores' }], null);
-    }
-    const requests = listRecentRanges(type, today).map((params) => ({
-      url: DATED_LIST_URLS[type],
-      params,
-    }));
-    return this.downloadUnpagedLists(type, requests, startDate);
-  }
-
-  private async downloadUnpagedLists(
-    type: RecordType,
-    requests: HttpRequest[],
-    startDate: BusinessDate | null,
-  ): Promise<ListState> {
-    const previous = this.options.downloadLog.getDownload(type);
-    const etagPairs = await Promise.all(
-      requests.map(async (request) => {
-        const url = getRequestUrl(request);
-        const etag = previous?.etagsByUrl[url] ?? null;
-        const list = await this.downloadList(type, { ...request, etag });
-        return [url, list ? list.etag : etag] as const;
-      }),
+    const { etag } = await this.downloadPages(
+      type,
+      { url, params: { ...params, changesOnly: true }, etag: previous.etag },
+      previous.range.from,
     );
-    return {
-      startDate,
-      etagsByUrl: Object.fromEntries(etagPairs),
-      nextCursor: null,
-    };
+    return { ...previous, etag: etag ?? previous.etag };
   }
 
-  private async downloadInsightPages(
+  /** Only insights have further pages, which are read until one reaches past `historyStartDate`. */
+  private async downloadPages(
+    type: RecordType,
+    request: HttpRequest,
     historyStartDate: BusinessDate,
   ): Promise<ListState> {
-    const previous = this.options.downloadLog.getDownload('insight');
-    const request = createInsightRequest();
-    const url = getRequestUrl(request);
-    let page = await this.downloadList('insight', {
-      ...request,
-      etag: previous?.etagsByUrl[url],
-    });
-    if (previous && !page) {
-      return previous;
-    }
-
-    const etagsByUrl = { [url]: page?.etag ?? null };
+    let page = await this.downloadList(type, request);
+    const etag = page?.etag ?? null;
     while (page?.nextCursor) {
-      const oldestDate = page.records.at(-1)?.date ?? historyStartDate;
-      if (oldestDate < historyStartDate) {
-        return {
-          startDate: oldestDate,
-          etagsByUrl,
-          nextCursor: page.nextCursor,
-        };
+      const { lastDate, nextCursor } = page;
+      if (lastDate && lastDate < historyStartDate) {
+        return { etag, startDate: lastDate, nextCursor };
       }
-      page = await this.downloadList(
-        'insight',
-        createInsightRequest(page.nextCursor),
-      );
+      page = await this.downloadList(type, createInsightRequest(nextCursor));
     }
-    return { startDate: null, etagsByUrl, nextCursor: null };
+    const startDate = isDatedRecordType(type) ? historyStartDate : null;
+    return { etag, startDate, nextCursor: null };
   }
 
   /** Resolves to null when the server answers 304. */
   private async downloadList<Type extends RecordType>(
     type: Type,
     request: HttpRequest,
-  ): Promise<RecordList<Type> | null> {
+  ): Promise<RecordList | null> {
     const result = await this.options.httpClient.sendRequest({
       ...request,
       timeoutMs: DOWNLOAD_TIMEOUT_MS,
@@ -199,8 +166,10 @@ export class Downloader {
     for (const batch of splitIntoBatches(records, MERGE_BATCH_SIZE)) {
       await this.mergeRecords(type, batch);
     }
+    const { getDate, toFields } = getDefinition(type);
+    const lastRecord = records.at(-1);
     return {
-      records,
+      lastDate: lastRecord && getDate(toFields(lastRecord)),
       etag,
       nextCursor: typeof body.nextCursor === 'string' ? body.nextCursor : null,
     };
@@ -222,6 +191,15 @@ export class Downloader {
       }),
     );
   }
+}
+
+function createListRequest(type: RecordType, range: DateRange): HttpRequest {
+  return {
+    attendance: { url: '/attendance', params: range },
+    visit: { url: '/visits', params: range },
+    insight: createInsightRequest(),
+    store: { url: '/stores' },
+  }[type];
 }
 
 function createInsightRequest(cursor?: string): HttpRequest {

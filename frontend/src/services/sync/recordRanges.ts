@@ -13,7 +13,7 @@ import type { DatedRecordType } from './recordTypes';
 const HISTORY_DAY_COUNT = 90;
 const FUTURE_MONTH_COUNT = 18;
 
-/** The first date kept on the phone. It is the first of a month, so ETags last for a month. */
+/** The first date kept on the phone. It is the first of a month, so the range and its ETag last for weeks. */
 export function getHistoryStartDate(today: BusinessDate): BusinessDate {
   return getFirstDateOfMonth(
     getMonth(addDaysToDate(today, -HISTORY_DAY_COUNT)),
@@ -31,20 +31,10 @@ export function toWholeMonths({ from, to }: DateRange): DateRange {
   return toDateRange(getMonth(from), getMonth(to));
 }
 
-/** Visits take three requests, so that a change today downloads only the current month again. */
-export function listRecentRanges(
-  type: DatedRecordType,
-  today: BusinessDate,
-): DateRange[] {
-  const month = getMonth(today);
-  const firstMonth = getMonth(getHistoryStartDate(today));
-  const lastMonth = addMonthsToMonth(month, FUTURE_MONTH_COUNT);
-  if (type === 'attendance') {
-    return [toDateRange(firstMonth, lastMonth)];
-  }
-  return [
-    toDateRange(month, month),
-    toDateRange(addMonthsToMonth(month, 1), lastMonth),
-    toDateRange(firstMonth, addMonthsToMonth(month, -1)),
-  ];
+/** The dates whose records are kept on the phone. */
+export function getRecentRange(today: BusinessDate): DateRange {
+  return toDateRange(
+    getMonth(getHistoryStartDate(today)),
+    addMonthsToMonth(getMonth(today), FUTURE_MONTH_COUNT),
+  );
 }
