@@ -15,13 +15,6 @@ const STEPS_PER_ZOOM_LEVEL = 4;
 /** A grid cell's key is `row * ROW_STRIDE + column`. */
 const ROW_STRIDE = 2 ** 16;
 
-/** Key offsets of a cell itself and its eight neighbours. */
-const NEIGHBOR_OFFSETS = [0, -ROW_STRIDE, ROW_STRIDE].flatMap((rowOffset) => [
-  rowOffset,
-  rowOffset - 1,
-  rowOffset + 1,
-]);
-
 /**
  * Returns MARKER_SPACING in degrees of latitude. It is rounded up to a zoom step,
  * so that panning, which changes `latDelta` slightly, does not regroup the pins.
@@ -50,14 +43,22 @@ export function clusterItems<Item extends Coordinates>(
   const clusterByCellKey = new Map<number, Cluster<Item>>();
 
   function findCluster(item: Item, cellKey: number): Cluster<Item> | null {
-    for (const offset of NEIGHBOR_OFFSETS) {
-      const cluster = clusterByCellKey.get(cellKey + offset);
-      if (
-        cluster &&
-        Math.abs(cluster.lat - item.lat) < latSpacing &&
-        Math.abs(cluster.lng - item.lng) < lngSpacing
-      ) {
-        return cluster;
+    // A cluster in the item's own cell is always close enough.
+    const ownCluster = clusterByCellKey.get(cellKey);
+    if (ownCluster) {
+      return ownCluster;
+    }
+    for (let rowOffset = -1; rowOffset <= 1; rowOffset++) {
+      const middleKey = cellKey + rowOffset * ROW_STRIDE;
+      for (let key = middleKey - 1; key <= middleKey + 1; key++) {
+        const cluster = clusterByCellKey.get(key);
+        if (
+          cluster &&
+          Math.abs(cluster.lat - item.lat) < latSpacing &&
+          Math.abs(cluster.lng - item.lng) < lngSpacing
+        ) {
+          return cluster;
+        }
       }
     }
     return null;
