@@ -100,7 +100,7 @@ export class Downloader {
     );
   }
 
-  /** The records that the server omits are already on the phone, so only the ETag is new. */
+  /** The records that the server omits are already on the phone, so only the ETag is new. `/stores` omits none. */
   private async downloadChanges(
     type: RecordType,
     { url, params }: HttpRequest,
