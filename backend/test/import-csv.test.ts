@@ -29,7 +29,10 @@ describe('CSV layouts', () => {
       'No,Party Code,Balance\n1,D-1042,60000\n2,D-1057,-500\nTotal,,59500',
     ],
     ['a print time below the rows', `${CLEAN_FILE}\nGenerated on:,08/01/2027`],
-    ['a page number', `${HEADER}D-1042,60000\nPage 1 of 2\nD-1057,-500`],
+    [
+      'page numbers',
+      `${HEADER}D-1042,60000\nPage 1 of 2\nD-1057,-500\nPage 2 of 2`,
+    ],
     ['an end marker', `${CLEAN_FILE}Total,59500\n*** End of Report ***`],
     ['a repeated header', `${HEADER}D-1042,60000\n${HEADER}D-1057,-500`],
     ['a repeated row', `${CLEAN_FILE}d-1042,"60,000.00"`],
@@ -82,6 +85,19 @@ describe('CSV layouts', () => {
     expect(await server.database.find(Retailer)).toMatchObject([
       { channel: 'Kirana' },
     ]);
+  });
+});
+
+describe('footers', () => {
+  it.each([
+    ['Page 1 of 3', 'ends at page 1 of 3'],
+    ['Generated on 05/01/2027,Figures in lakhs', 'the figures are scaled'],
+  ])('refuses a file that ends with "%s"', async (footer, message) => {
+    const { body } = await importFile('credit', CLEAN_FILE + footer).expect(
+      422,
+    );
+
+    expect(body.message).toContain(message);
   });
 });
 

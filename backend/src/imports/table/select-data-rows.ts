@@ -6,6 +6,7 @@ import { MAX_ROW_COUNT } from '../import-limits.js';
 import type { ImportReporter } from '../import-reporter.js';
 import { type Cell, isEmptyCell } from '../readers/sheet.js';
 import type { Table } from './find-table.js';
+import { assertLastPagePresent, isFooterRow } from './footer-rows.js';
 
 export interface DataRow {
   rowNumber: number;
@@ -26,18 +27,6 @@ const GROUP_TOTAL_LABEL =
 // The lookahead excludes place names, as in "Outlets in Thousand Lights".
 const SCALE_NOTE =
   /(?:^|\b(?:in|rs\.?|inr)|[(\p{Sc}]) ?(?:(?:lakh|lac|crore|thousand|million|['’]000)s?|(?<=in )cr)\b(?! (?!of |rupees)\p{L})/iu;
-const FOOTER_LABEL =
-  /^\W*(?:(?:report )?(?:generated|printed|exported|downloaded|prepared)(?::| (?:on|at|by|from)\b)|page \d+(?: of \d+)?$|end of (?:the )?report\W*$)/i;
-// A label and its value, or a print time and a page number.
-const MAX_FOOTER_CELL_COUNT = 2;
-
-function isFooterRow(cells: Cell[]): boolean {
-  const isFilled = (cell: Cell): boolean => !isEmptyCell(cell);
-  return (
-    FOOTER_LABEL.test(String(cells.find(isFilled))) &&
-    cells.filter(isFilled).length <= MAX_FOOTER_CELL_COUNT
-  );
-}
 
 /** A key such as the category "Colgate Total" is data; a group's total lacks part of the key. */
 function isTotalRow(cells: Cell[], keyIndexes: number[]): boolean {
@@ -121,6 +110,7 @@ export function selectDataRows(
 
   const rows: DataRow[] = [];
   const totalRows: DataRow[] = [];
+  const footerCells: Cell[] = [];
   sheet.rows.forEach((cells, rowIndex) => {
     if (cells.every(isEmptyCell)) {
       return;
@@ -137,6 +127,8 @@ export function selectDataRows(
       totalRows.push({ rowNumber, cells });
       reporter.addWarning('Ignored a total row', rowNumber);
     } else if (isFooterRow(cells)) {
+      assertNoScaleNote(cells, rowNumber);
+      footerCells.push(...cells.filter((cell) => !isEmptyCell(cell)));
       reporter.addWarning('Ignored a report footer', rowNumber);
     } else if (columns.every(({ index, header }) => cells[index] === header)) {
       reporter.addWarning('Ignored a repeated header', rowNumber);
@@ -150,6 +142,7 @@ export function selectDataRows(
     }
   });
 
+  assertLastPagePresent(footerCells);
   assertRowCount(rows.length);
   if (sheet.isDelimited) {
     rejectShiftedRows(rows, sheet.rows[headerIndex].length, reporter);
