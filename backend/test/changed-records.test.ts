@@ -80,6 +80,14 @@ describe.each([
     expect(await fetchDates(path, etag)).toContain('2026-06-03');
   });
 
+  it('lists a change that follows one with a future time', async () => {
+    await addRecord('2026-06-03', '2099-01-01T12:00');
+    const laterEtag = await fetchEtag(path);
+    await addRecord('2026-06-04', '2098-01-01T12:00');
+
+    expect(await fetchDates(path, laterEtag)).toContain('2026-06-04');
+  });
+
   it('lists the tombstone of an older record', async () => {
     await insertRecord(server, {
       userId: supervisor.id,

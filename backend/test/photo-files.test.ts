@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { utimes } from 'node:fs/promises';
+import { join } from 'node:path';
 import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { PhotoFiles } from '../src/photos/photo-files.js';
-import { setClock } from './support/clock.js';
 import { captureLogs } from './support/logs.js';
 import { createJpeg, listPhotoFiles } from './support/photos.js';
 import { type FormFields, postInsight } from './support/record-requests.js';
@@ -140,8 +141,17 @@ it('removes the files of a deleted insight', async () => {
 });
 
 describe('after a crash in the middle of a request', () => {
-  async function restartAfter(minuteCount: number): Promise<void> {
-    setClock(new Date(Date.now() + minuteCount * 60_000).toISOString());
+  async function restartWithMarkAge(
+    photoId: string,
+    minuteCount: number,
+  ): Promise<void> {
+    const markPath = join(
+      server.environment.PHOTO_DIRECTORY,
+      'pending',
+      photoId,
+    );
+    const markedAt = new Date(Date.now() - minuteCount * 60_000);
+    await utimes(markPath, markedAt, markedAt);
     const restartedServer = await startTestServer(server.environment);
     onTestFinished(() => restartedServer.app.close());
   }
@@ -156,7 +166,7 @@ describe('after a crash in the middle of a request', () => {
       await files.markPending(id);
       await files.writePhoto({ id, checksum: '', full: RED, thumbnail: RED });
 
-      await restartAfter(minuteCount);
+      await restartWithMarkAge(id, minuteCount);
 
       expect(await listNewFiles()).toHaveLength(expectedFileCount);
     },
@@ -166,7 +176,7 @@ describe('after a crash in the middle of a request', () => {
     const photoIds = await saveInsight([RED]);
     await server.app.get(PhotoFiles).markPending(photoIds[0]);
 
-    await restartAfter(61);
+    await restartWithMarkAge(photoIds[0], 61);
 
     expect(await listNewFiles()).toEqual(getFileNames(photoIds));
   });

@@ -28,11 +28,13 @@ export function selectListEtag<Entity extends SyncedRecord>(
   alias: string,
 ): SelectQueryBuilder<Entity> {
   const checksum = `sum(uuid_hash_extended(${alias}.id, ${alias}.revision))`;
-  const changedAt = `extract(epoch FROM max(greatest(${alias}.receivedAt, ${alias}.deletedAt)))::bigint`;
+  const changedAt = `max(greatest(${alias}.receivedAt, ${alias}.deletedAt))`;
+  // A future time, left by a wrong clock, would hide the changes before it.
+  const seconds = `extract(epoch FROM least(coalesce(${changedAt}, 'epoch'), now()))::bigint`;
   return manager
     .createQueryBuilder(entity, alias)
     .select(
-      `format('W/"${FORMAT_VERSION}:%s:%s"', coalesce(${checksum}, 0), coalesce(${changedAt}, 0))`,
+      `format('W/"${FORMAT_VERSION}:%s:%s"', coalesce(${checksum}, 0), ${seconds})`,
       'etag',
     );
 }

@@ -41,24 +41,20 @@ export async function loadUserServices(
   options: UserServiceOptions,
 ): Promise<UserServices> {
   const { userId, storage, httpClient, clock, reportError } = options;
-  const recordStore = new RecordStore(options);
   const downloadLog = new DownloadLog(
     storage,
     userId,
     options.onDownloadChanged,
   );
+  const recordStore = new RecordStore({
+    ...options,
+    onEntryCorrupt: () => downloadLog.clearEtags(),
+  });
   const downloader = new Downloader({ ...options, recordStore, downloadLog });
 
+  await downloadLog.loadDownloads().catch(reportError);
   await recordStore.loadEntries();
-  try {
-    await downloadLog.loadDownloads();
-    if (!recordStore.isComplete()) {
-      await downloadLog.clearEtags();
-    }
-    await downloader.evictOldRecords();
-  } catch (error) {
-    reportError(error);
-  }
+  await downloader.evictOldRecords().catch(reportError);
 
   return {
     httpClient,

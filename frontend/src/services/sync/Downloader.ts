@@ -51,12 +51,14 @@ export class Downloader {
 
   /** Downloads the last 90 days and everything later: in full when that range has moved, otherwise only the changes. */
   async downloadRecentRecords(type: RecordType): Promise<void> {
-    const { clock, downloadLog } = this.options;
+    const { clock, downloadLog, recordStore } = this.options;
     const range = getRecentRange(toBusinessDate(clock.getNow()));
     const request = createListRequest(type, range);
     const previous = downloadLog.getDownload(type);
     const isSameRange =
       previous?.range.from === range.from && previous.range.to === range.to;
+    // A merge skips unreadable entries, so a later download must offer them again.
+    const canKeepEtag = recordStore.isComplete();
 
     const listState =
       isSameRange && previous.etag
@@ -64,6 +66,7 @@ export class Downloader {
         : await this.downloadPages(type, request, range.from);
     await downloadLog.saveDownload(type, {
       ...listState,
+      etag: canKeepEtag ? listState.etag : null,
       range,
       fetchedAtMs: clock.getNow().getTime(),
     });

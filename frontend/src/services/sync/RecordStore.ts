@@ -26,6 +26,8 @@ export interface RecordStoreOptions {
   userId: string;
   /** Called after entries were loaded or written. */
   onEntriesChanged: (changes: EntryChange[]) => void;
+  /** Awaited before a corrupt entry is removed. */
+  onEntryCorrupt: () => Promise<void>;
   reportError: (error: unknown) => void;
 }
 
@@ -165,7 +167,7 @@ export class RecordStore {
 
   /** Preserves a corrupt value under another key, so that a download can restore the record. */
   private async quarantineValue(id: string, value: string): Promise<void> {
-    const { storage, userId, reportError } = this.options;
+    const { storage, userId, onEntryCorrupt, reportError } = this.options;
     this.hasCorruptEntries = true;
     reportError(new Error(`Stored entry ${id} is corrupt`));
     try {
@@ -173,6 +175,7 @@ export class RecordStore {
         getUserPrefix(userId, 'corruptRecords') + id,
         value,
       );
+      await onEntryCorrupt();
       await storage.removeItem(this.prefix + id);
     } catch {
       this.unreadableIds.add(id);

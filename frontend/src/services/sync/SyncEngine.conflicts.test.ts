@@ -209,6 +209,17 @@ describe('with a second phone', () => {
     ]);
   });
 
+  it('keeps a done visit that was skipped, restored and deleted offline', async () => {
+    await offlinePhone.updateRecord('visit', 'visit-1', { status: 'skipped' });
+    await offlinePhone.updateRecord('visit', 'visit-1', { status: 'planned' });
+    await offlinePhone.deleteRecord('visit', 'visit-1');
+    await phone.updateRecord('visit', 'visit-1', { status: 'done' });
+
+    await offlinePhone.setOnline(true);
+
+    expect(server.getRecords('visit')).toMatchObject([{ status: 'done' }]);
+  });
+
   it("does not combine one phone's status with the other's skip reason", async () => {
     await offlinePhone.updateRecord('visit', 'visit-1', { status: 'done' });
     await phone.updateRecord('visit', 'visit-1', {

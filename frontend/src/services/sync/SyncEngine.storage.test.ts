@@ -156,6 +156,17 @@ describe('when the read of one record fails at start', () => {
     );
   });
 
+  it('asks for the whole list again after a download that skipped it', async () => {
+    await phone.setOnline(true);
+
+    await phone.startRefresh('visit');
+
+    expect(server.requests.at(-1)).toMatchObject({
+      path: '/visits',
+      etag: null,
+    });
+  });
+
   it('syncs it once it can be read again', async () => {
     phone.storage.isReadFailing = () => false;
 

@@ -8,7 +8,6 @@ import {
   type DateRange,
   type Month,
 } from '../../utils/dates';
-import type { DatedRecordType } from './recordTypes';
 
 const HISTORY_DAY_COUNT = 90;
 const FUTURE_MONTH_COUNT = 18;

@@ -37,7 +37,10 @@ export function applyOutcome(
         ? rebaseChange(current, outcome.stored, editedFields)
         : markSynced(current, outcome.stored);
     case 'conflict':
-      return resolveConflict(current, outcome.stored);
+      return resolveConflict(
+        updateChange(current, { mayHaveArrived: sent.change.mayHaveArrived }),
+        outcome.stored,
+      );
     case 'refused':
       return isEdited
         ? current
@@ -70,7 +73,7 @@ export function applyDownload<Type extends RecordType>(
   const entry =
     current ?? createEmptyEntry(type, getDefinition(type).toFields(record));
   const server = toServerState(record);
-  // Compare content too: a party's name changes without a new revision.
+  // Compare content too: a newer server can add a field without a new revision.
   if (
     server.revision < entry.server.revision ||
     JSON.stringify(server) === JSON.stringify(entry.server)

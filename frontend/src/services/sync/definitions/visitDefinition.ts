@@ -27,16 +27,15 @@ function isReleasingCapacity({
 
 /** A mere reorder never restores a visit deleted elsewhere, and removing a plan never deletes a visit done elsewhere. */
 function isSuperseded(
-  { isDeleted, fields, changedFields }: LocalChange<'visit'>,
+  { isDeleted, fields, changedFields, mayHaveArrived }: LocalChange<'visit'>,
   { record }: ServerState<'visit'>,
 ): boolean {
   if (record === null) {
     return changedFields.every((name) => name === 'slot');
   }
+  const mayBeOwnStatus = mayHaveArrived && changedFields.includes('status');
   const isDoneElsewhere =
-    record.status === 'done' &&
-    fields.status === 'planned' &&
-    !changedFields.includes('status');
+    record.status === 'done' && fields.status === 'planned' && !mayBeOwnStatus;
   return isDeleted && isDoneElsewhere;
 }
 
