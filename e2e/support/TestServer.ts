@@ -124,6 +124,17 @@ export class TestServer {
     return queryDatabase<Row>(this.data.databaseUrl, sql, parameters);
   }
 
+  /** True when no request has used the database in the last 200 ms. The ping first waits for any that occupies the event loop. */
+  async isIdle(): Promise<boolean> {
+    await axios.head(`${this.apiUrl}/ping`);
+    const busyConnections = await this.runQuery(
+      `SELECT pid FROM pg_stat_activity
+       WHERE datname = current_database() AND application_name = 'beatbook'
+         AND (state <> 'idle' OR state_change > now() - interval '200 ms')`,
+    );
+    return busyConnections.length === 0;
+  }
+
   async stop(): Promise<void> {
     await this.dms.close();
     await this.apiServer.stop();

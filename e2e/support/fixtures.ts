@@ -33,6 +33,10 @@ export const test = baseTest.extend<Fixtures, WorkerFixtures>({
       );
 
       await provideFixture(async () => {
+        // The previous test may have ended while the server was still handling its last write.
+        await expect
+          .poll(() => server.isIdle(), { intervals: [100] })
+          .toBe(true);
         await restoreDatabase();
         await cp(template.photoDirectory, server.data.photoDirectory, {
           recursive: true,
